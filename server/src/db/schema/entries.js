@@ -1,0 +1,153 @@
+import { isNotNull, isNull, sql } from 'drizzle-orm';
+import {
+  check,
+  date,
+  foreignKey,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { checkRange, timestamptz } from './columns.js';
+import { photos } from './photos.js';
+import { foods, planSteps } from './plans.js';
+import { profiles } from './profiles.js';
+import { referenceAuthor, referenceOwner } from './references.js';
+
+export const mealTypeEnum = pgEnum('meal_type', ['breakfast', 'lunch', 'dinner', 'snack']);
+export const completionStateEnum = pgEnum('completion_state', ['done', 'skipped']);
+export const diaryKindEnum = pgEnum('diary_kind', ['caregiverStress', 'selfMood']);
+
+function createEntryColumns() {
+  return {
+    id: uuid('id').primaryKey(),
+    profileId: uuid('profile_id')
+      .notNull()
+      .references(() => profiles.id),
+    date: date('date').notNull(),
+    note: text('note'),
+    createdBy: referenceAuthor('created_by'),
+    // Device time of the last accepted write.
+    recordedAt: timestamptz('recorded_at').notNull(),
+    // Server time of the first write.
+    createdAt: timestamptz('created_at').notNull().defaultNow(),
+  };
+}
+
+export const mealLogs = pgTable(
+  'meal_logs',
+  {
+    ...createEntryColumns(),
+    mealType: mealTypeEnum('meal_type').notNull(),
+    calmness: smallint('calmness').notNull(),
+    photoId: uuid('photo_id'),
+    deletedAt: timestamptz('deleted_at'),
+  },
+  (table) => [
+    index('meal_logs_date_index')
+      .on(table.profileId, table.date, table.recordedAt, table.id)
+      .where(isNull(table.deletedAt)),
+    index('meal_logs_meal_type_index')
+      .on(table.profileId, table.mealType, table.date, table.recordedAt, table.id)
+      .where(isNull(table.deletedAt)),
+    index('meal_logs_author_index').on(table.createdBy),
+    index('meal_logs_photo_index').on(table.photoId).where(isNotNull(table.photoId)),
+    foreignKey({
+      name: 'meal_logs_photo_fk',
+      columns: [table.profileId, table.photoId],
+      foreignColumns: [photos.profileId, photos.id],
+    }),
+    checkRange('meal_logs_calmness_range', table.calmness, 1, 5),
+  ],
+);
+
+export const mealFoods = pgTable(
+  'meal_foods',
+  {
+    mealLogId: uuid('meal_log_id')
+      .notNull()
+      .references(() => mealLogs.id, { onDelete: 'cascade' }),
+    foodId: uuid('food_id')
+      .notNull()
+      .references(() => foods.id),
+    // A copy of the meal's date, so that one index yields a food's latest offers.
+    date: date('date').notNull(),
+    level: smallint('level').notNull(),
+    order: smallint('sort_order').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.mealLogId, table.foodId] }),
+    index('meal_foods_food_index').on(table.foodId, table.date),
+    checkRange('meal_foods_level_range', table.level, 0, 5),
+  ],
+);
+
+export const completions = pgTable(
+  'completions',
+  {
+    ...createEntryColumns(),
+    stepId: uuid('step_id')
+      .notNull()
+      .references(() => planSteps.id),
+    seriesId: uuid('series_id').notNull(),
+    // A copy of the step's food when the step is a practice, for the index of a food's offers.
+    practiceFoodId: uuid('practice_food_id').references(() => foods.id),
+    state: completionStateEnum('state').notNull(),
+    levelReached: smallint('level_reached'),
+    deletedAt: timestamptz('deleted_at'),
+  },
+  (table) => [
+    uniqueIndex('completions_member_series_date_unique')
+      .on(table.profileId, table.date, table.seriesId, table.createdBy)
+      .where(isNull(table.deletedAt)),
+    index('completions_series_index')
+      .on(table.profileId, table.seriesId, table.date)
+      .where(isNull(table.deletedAt)),
+    index('completions_food_index')
+      .on(table.practiceFoodId, table.date)
+      .where(isNull(table.deletedAt)),
+    index('completions_step_index').on(table.stepId),
+    index('completions_author_index').on(table.createdBy),
+    checkRange('completions_level_reached_range', table.levelReached, 0, 5),
+  ],
+);
+
+/** Further client ids of a completion, from a member who ticked one step on several devices. */
+export const completionAliases = pgTable('completion_aliases', {
+  id: uuid('id').primaryKey(),
+  completionId: uuid('completion_id')
+    .notNull()
+    .references(() => completions.id),
+});
+
+/** The client ids that a user has deleted, so that a delete also wins over a later first write. */
+export const tombstones = pgTable(
+  'tombstones',
+  {
+    userId: referenceOwner('user_id'),
+    entryId: uuid('entry_id').notNull(),
+    deletedAt: timestamptz('deleted_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.entryId] })],
+);
+
+export const diaryEntries = pgTable(
+  'diary_entries',
+  {
+    ...createEntryColumns(),
+    kind: diaryKindEnum('kind').notNull(),
+    score: smallint('score').notNull(),
+    tags: text('tags').array().notNull(),
+  },
+  (table) => [
+    unique('diary_entries_author_date_unique').on(table.profileId, table.date, table.createdBy),
+    index('diary_entries_author_index').on(table.createdBy),
+    checkRange('diary_entries_score_range', table.score, 1, 5),
+    check('diary_entries_tag_count', sql`cardinality(${table.tags}) <= 3`),
+  ],
+);
