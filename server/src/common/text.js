@@ -1,0 +1,16 @@
+// Only the Combining Diacritical Marks block: other marks, such as Devanagari vowel signs and
+// Japanese dakuten, distinguish words.
+const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+
+/** Returns a comparison key that ignores case, accents, apostrophe style and extra spaces. */
+export function normalizeText(text) {
+  return text
+    .normalize('NFKD')
+    .toUpperCase() // Folds "ß" to "ss", which toLowerCase alone does not.
+    .toLowerCase()
+    .replace(ACCENT_PATTERN, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
+}

@@ -1,0 +1,56 @@
+import { fileURLToPath } from 'node:url';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { ConfigError } from '../config.js';
+
+const MAX_POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5000;
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/**
+ * An `error` event without a listener crashes the process, and the pool listens only to idle
+ * clients. A broken client is also released here, because Drizzle leaks it when BEGIN fails.
+ */
+function handleConnectionErrors(pool, logger) {
+  const acquiredClients = new WeakSet();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_, client) => acquiredClients.delete(client));
+  pool.on('error', () => {}); // Logged by the client's listener.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => {
+      logger.warn({ error }, 'database connection lost');
+      if (acquiredClients.has(client)) {
+        client.release(error);
+        client.release = () => {}; // The owner's later release would throw.
+      }
+    });
+  });
+}
+
+/** Connects on first use. Close it with `db.$client.end()`. */
+export function createDatabase({ databaseUrl, logger }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  handleConnectionErrors(pool, logger);
+  return drizzle({ client: pool });
+}
+
+/** Throws a ConfigError that says what to set when PostgreSQL is unreachable. */
+export async function requireConnection(db) {
+  try {
+    await db.$client.query('select 1');
+  } catch (error) {
+    throw new ConfigError(
+      `Cannot connect to PostgreSQL (${error.message || error.code}). Start it, or set DATABASE_URL to postgres://user:password@host:5432/database.`,
+    );
+  }
+}
+
+export async function migrateDatabase(db) {
+  await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+}

@@ -1,0 +1,5 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+
+export function createPhotoRoutes() {
+  return new OpenAPIHono();
+}

@@ -1,0 +1,7 @@
+export function getSessionRoom(sessionId) {
+  return `session:${sessionId}`;
+}
+
+export function getUserRoom(userId) {
+  return `user:${userId}`;
+}

@@ -1,0 +1,72 @@
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import { createLogger } from '../../src/common/logger.js';
+import { createDatabase } from '../../src/db/database.js';
+import { rateLimits } from '../../src/db/schema/index.js';
+import { createPushSender } from '../../src/push/pushSender.js';
+import { startServer } from '../../src/server.js';
+import { createTestClock, DEFAULT_TEST_TIME } from './testClock.js';
+import { createTestDatabase } from './testDatabase.js';
+
+function createMemoryMailer() {
+  const messages = [];
+  return { messages, sendMail: async (message) => messages.push(message) };
+}
+
+async function startInstance({ db, clock, logger, mailer }, overrides) {
+  const { port, close } = await startServer({
+    db,
+    clock,
+    logger,
+    mailer,
+    pushSender: createPushSender({ logger }),
+    host: '127.0.0.1',
+    port: 0,
+    publicUrl: 'https://sideplate.example.org',
+    ...overrides,
+  });
+  return { url: `http://127.0.0.1:${port}`, close };
+}
+
+/**
+ * Runs the real server on its own database for the enclosing file or `describe`. The clock, mail,
+ * log and rate limits are reset before each test. `overrides` are startServer options.
+ */
+export function useTestServer(overrides) {
+  const logLines = [];
+  const server = {
+    logLines,
+    logger: createLogger({ destination: { write: (line) => logLines.push(line) } }),
+    clock: createTestClock(),
+    mailer: createMemoryMailer(),
+  };
+
+  beforeAll(async () => {
+    Object.assign(server, await createTestDatabase(server.logger));
+    Object.assign(server, await startInstance(server, overrides));
+  });
+
+  beforeEach(async () => {
+    server.clock.setTime(DEFAULT_TEST_TIME);
+    server.mailer.messages.length = 0;
+    logLines.length = 0;
+    await server.db.delete(rateLimits);
+  });
+
+  afterAll(async () => {
+    await server.close?.();
+    await server.dropDatabase?.();
+  });
+
+  return server;
+}
+
+/** Starts another instance, with its own pool, on the database of `server` for the current test. */
+export async function startSecondInstance(server, overrides) {
+  const db = createDatabase({ databaseUrl: server.databaseUrl, logger: server.logger });
+  const instance = await startInstance({ ...server, db }, overrides);
+  onTestFinished(async () => {
+    await instance.close();
+    await db.$client.end();
+  });
+  return { ...server, ...instance, db };
+}
