@@ -1,0 +1,69 @@
+import { and, count, desc, eq, max, min, sql } from 'drizzle-orm';
+import { completions, foods, mealLogs, planFoods, plans, planSteps } from '../db/schema/index.js';
+import {
+  getOfferSortColumns,
+  selectFoodOffers,
+  selectLatestFoodOffers,
+} from '../progress/foodOffers.js';
+import { PLAN_FOOD_COLUMNS, PLAN_FOOD_ORDER } from '../progress/rangeQueries.js';
+import { MAX_CHART_DAYS, RECENT_OFFER_COUNT } from './schemas.js';
+
+/**
+ * Lists the foods that are in the active plan or have an offer. That excludes the foods of an
+ * unpublished draft, and those that occur only in deleted meals.
+ */
+export function listFoodProgress(db, { profileId, recentStartDate }) {
+  const offers = selectFoodOffers(db, (offer) => eq(offer.profileId, profileId));
+  const activePlanId = db
+    .select({ id: plans.id })
+    .from(plans)
+    .where(and(eq(plans.profileId, profileId), eq(plans.status, 'active')));
+
+  return db
+    .select({
+      ...PLAN_FOOD_COLUMNS,
+      chainFromFoodId: planFoods.chainFromFoodId,
+      offerCount: count(offers.level),
+      bestLevel: max(offers.level),
+      bestRecentLevel: sql`max(${offers.level}) filter (where ${offers.date} >= ${recentStartDate})`,
+      firstOfferDate: min(offers.date),
+      lastOfferDate: max(offers.date),
+    })
+    .from(foods)
+    .leftJoin(planFoods, and(eq(planFoods.foodId, foods.id), eq(planFoods.planId, activePlanId)))
+    .leftJoin(offers, eq(offers.foodId, foods.id))
+    .where(eq(foods.profileId, profileId))
+    .groupBy(foods.id, planFoods.id)
+    .having(sql`${planFoods.id} is not null or count(${offers.level}) > 0`)
+    .orderBy(...PLAN_FOOD_ORDER);
+}
+
+export async function listDailyLevels(db, foodId) {
+  const offers = selectFoodOffers(db, (offer) => eq(offer.foodId, foodId));
+  const rows = await db
+    .select({ date: offers.date, level: max(offers.level) })
+    .from(offers)
+    .groupBy(offers.date)
+    .orderBy(desc(offers.date))
+    .limit(MAX_CHART_DAYS);
+  return rows.reverse();
+}
+
+export function listRecentOffers(db, foodId) {
+  const offers = selectLatestFoodOffers(db, foodId, RECENT_OFFER_COUNT);
+  return db
+    .select({
+      source: offers.source,
+      entryId: offers.entryId,
+      date: offers.date,
+      level: offers.level,
+      mealType: mealLogs.mealType,
+      stepTitle: planSteps.title,
+      note: sql`coalesce(${mealLogs.note}, ${completions.note})`,
+    })
+    .from(offers)
+    .leftJoin(mealLogs, and(eq(offers.source, 'meal'), eq(mealLogs.id, offers.entryId)))
+    .leftJoin(completions, and(eq(offers.source, 'practice'), eq(completions.id, offers.entryId)))
+    .leftJoin(planSteps, eq(planSteps.id, completions.stepId))
+    .orderBy(...getOfferSortColumns(offers).map(desc));
+}

@@ -1,0 +1,73 @@
+import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm';
+import { foods, mealLogs, planFoods, plans } from '../db/schema/index.js';
+import { createDiaryQueries } from '../diary/queries.js';
+import { getReadableAuthorId, selectComparableEntries } from '../diary/rules.js';
+import { getOfferSortColumns, selectFoodOffers } from './foodOffers.js';
+import { END_DATE, matchProfileRange, PROFILE_ID } from './placeholders.js';
+import { createPracticeQueries } from './practiceQueries.js';
+
+/** A food and its place in a plan, for a query that left-joins planFoods to foods. */
+export const PLAN_FOOD_COLUMNS = {
+  foodId: foods.id,
+  name: foods.name,
+  category: planFoods.category,
+  targetLevel: planFoods.targetLevel,
+};
+
+/** Explore and chain foods (false), then safe foods (true), then foods outside the plan (null). */
+export const PLAN_FOOD_ORDER = [sql`${planFoods.category} = 'safe'`, foods.normalizedName];
+
+function selectOfferedFoods(db) {
+  const offers = selectFoodOffers(db, matchProfileRange);
+  // Not the active plan: a publish must not change the figures of an earlier range.
+  const planIdOnEndDate = db
+    .select({ id: plans.id })
+    .from(plans)
+    .where(and(eq(plans.profileId, PROFILE_ID), lte(plans.effectiveDate, END_DATE)))
+    .orderBy(desc(plans.version))
+    .limit(1);
+
+  return db
+    .select({
+      ...PLAN_FOOD_COLUMNS,
+      offers: sql`json_agg(
+        json_build_object('date', ${offers.date}, 'level', ${offers.level})
+        order by ${sql.join(getOfferSortColumns(offers), sql`, `)}
+      )`,
+    })
+    .from(offers)
+    .innerJoin(foods, and(eq(foods.id, offers.foodId), eq(foods.profileId, PROFILE_ID)))
+    .leftJoin(planFoods, and(eq(planFoods.foodId, foods.id), eq(planFoods.planId, planIdOnEndDate)))
+    .groupBy(foods.id, planFoods.id)
+    .orderBy(...PLAN_FOOD_ORDER);
+}
+
+export function createRangeQueries(db) {
+  const diaryQueries = createDiaryQueries(db);
+  const practiceQueries = createPracticeQueries(db);
+  const offeredFoodsQuery = selectOfferedFoods(db).prepare('range_offered_foods');
+  const mealsQuery = db
+    .select({ date: mealLogs.date, calmness: mealLogs.calmness })
+    .from(mealLogs)
+    .where(and(matchProfileRange(mealLogs), isNull(mealLogs.deletedAt)))
+    .prepare('range_meal_calmness');
+
+  /**
+   * Loads what the week and the visit report compute their figures from. `meals` and `foods` start
+   * at `baselineDate`, the rest at `startDate`. `diary` holds only entries that `user` may read.
+   */
+  async function loadRange({ user, profile, startDate, endDate, baselineDate = startDate }) {
+    const range = { profileId: profile.id, startDate, endDate };
+    const baselineRange = { ...range, startDate: baselineDate };
+    const [scheduledPractice, meals, offeredFoods, diaryEntries] = await Promise.all([
+      practiceQueries.listPractice(profile, range),
+      mealsQuery.execute(baselineRange),
+      offeredFoodsQuery.execute(baselineRange),
+      diaryQueries.listEntriesInRange({ ...range, authorId: getReadableAuthorId(user) }),
+    ]);
+    const diary = selectComparableEntries(diaryEntries, profile);
+    return { scheduledPractice, meals, foods: offeredFoods, diary };
+  }
+
+  return { loadRange };
+}

@@ -1,0 +1,50 @@
+import { z } from '@hono/zod-openapi';
+import { dateSchema, levelSchema, profileQuerySchema } from '../common/fields.js';
+import {
+  averageSchema,
+  categorizedFoodSchema,
+  countSchema,
+  diarySummarySchema,
+  foodReferenceSchema,
+  practiceSummarySchema,
+} from '../progress/schemas.js';
+
+export const weekQuerySchema = profileQuerySchema.extend({
+  endDate: dateSchema.optional().describe("Defaults to today in the profile's time zone"),
+});
+
+const dailySummarySchema = z
+  .object({
+    date: dateSchema,
+    mealCount: countSchema,
+    averageCalmness: averageSchema,
+    practice: practiceSummarySchema,
+    averageDiaryScore: averageSchema,
+  })
+  .openapi('DailySummary');
+
+const foodLevelsSchema = categorizedFoodSchema
+  .extend({
+    dailyMaxLevels: z
+      .array(levelSchema.nullable())
+      .describe('One item per day, oldest first; null when the food was not offered'),
+  })
+  .openapi('WeekFoodLevels');
+
+export const weekSchema = z
+  .object({
+    startDate: dateSchema,
+    endDate: dateSchema,
+    practice: practiceSummarySchema,
+    calmness: z.object({ average: averageSchema, previousAverage: averageSchema }),
+    diary: diarySummarySchema,
+    levelIncreases: z
+      .array(foodReferenceSchema.extend({ previousMaxLevel: levelSchema, maxLevel: levelSchema }))
+      .describe("Foods whose best level is above the previous week's"),
+    foodsWithoutBaseline: z
+      .array(foodReferenceSchema.extend({ maxLevel: levelSchema }))
+      .describe('Foods with no level in the previous week, except safe foods'),
+    foodLevels: z.array(foodLevelsSchema),
+    dailySummaries: z.array(dailySummarySchema).describe('Seven days, oldest first'),
+  })
+  .openapi('Week');

@@ -1,0 +1,74 @@
+import { addDaysToDate, listDates } from '../common/dates.js';
+import { summarizeDiary } from '../diary/rules.js';
+import {
+  computeAverage,
+  computeAverageCalmness,
+  getMaxLevel,
+  groupRows,
+} from '../progress/aggregates.js';
+import { summarizePractice } from '../progress/scheduledPractice.js';
+
+const WEEK_LENGTH_DAYS = 7;
+
+/** Returns the first day of the week that ends on `endDate`, and of the previous week. */
+export function getWeekRange(endDate) {
+  const startDate = addDaysToDate(endDate, 1 - WEEK_LENGTH_DAYS);
+  return { startDate, endDate, baselineDate: addDaysToDate(startDate, -WEEK_LENGTH_DAYS) };
+}
+
+function summarizeFoods(offeredFoods, dates) {
+  const [startDate] = dates;
+  const foods = offeredFoods
+    .map((food) => ({
+      ...food,
+      maxLevel: getMaxLevel(food.offers.filter(({ date }) => date >= startDate)),
+      previousMaxLevel: getMaxLevel(food.offers.filter(({ date }) => date < startDate)),
+    }))
+    .filter((food) => food.maxLevel !== null);
+
+  return {
+    levelIncreases: foods
+      .filter((food) => food.previousMaxLevel !== null && food.maxLevel > food.previousMaxLevel)
+      .map(({ foodId, name, previousMaxLevel, maxLevel }) => ({
+        foodId,
+        name,
+        previousMaxLevel,
+        maxLevel,
+      })),
+    foodsWithoutBaseline: foods
+      .filter((food) => food.previousMaxLevel === null && food.category !== 'safe')
+      .map(({ foodId, name, maxLevel }) => ({ foodId, name, maxLevel })),
+    foodLevels: foods.map(({ foodId, name, category, targetLevel, offers }) => {
+      const getOffers = groupRows(offers, 'date');
+      const dailyMaxLevels = dates.map((date) => getMaxLevel(getOffers(date)));
+      return { foodId, name, category, targetLevel, dailyMaxLevels };
+    }),
+  };
+}
+
+/** `meals` and the offers of `foods` cover this week and the previous one. */
+export function buildWeekSummary({ startDate, endDate, scheduledPractice, meals, foods, diary }) {
+  const dates = listDates(startDate, endDate);
+  const getMeals = groupRows(meals, 'date');
+  const getPractice = groupRows(scheduledPractice, 'date');
+  const getDiaryEntries = groupRows(diary.entries, 'date');
+
+  return {
+    startDate,
+    endDate,
+    practice: summarizePractice(scheduledPractice),
+    calmness: {
+      average: computeAverageCalmness(meals.filter(({ date }) => date >= startDate)),
+      previousAverage: computeAverageCalmness(meals.filter(({ date }) => date < startDate)),
+    },
+    diary: summarizeDiary(diary),
+    ...summarizeFoods(foods, dates),
+    dailySummaries: dates.map((date) => ({
+      date,
+      mealCount: getMeals(date).length,
+      averageCalmness: computeAverageCalmness(getMeals(date)),
+      practice: summarizePractice(getPractice(date)),
+      averageDiaryScore: computeAverage(getDiaryEntries(date).map((entry) => entry.score)),
+    })),
+  };
+}
