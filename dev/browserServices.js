@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { deviceCrypto } from '../src/services/crypto';
+import { createSocket } from '../src/services/socket';
+import { browserNetworkMonitor } from './standIns/network';
+import { browserSecureStore } from './standIns/secureStore';
+
+/** The services of `createDeviceServices`, with stand-ins for those that a browser lacks. */
+export function createBrowserServices({ apiUrl }) {
+  return {
+    apiUrl,
+    httpAdapter: 'xhr',
+    createSocket,
+    network: browserNetworkMonitor,
+    storage: AsyncStorage,
+    secureStore: browserSecureStore,
+    crypto: deviceCrypto,
+  };
+}

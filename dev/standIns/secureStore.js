@@ -1,0 +1,8 @@
+const KEY_PREFIX = 'secureStore/';
+
+/** A browser has no keychain, so the preview keeps these values unprotected in localStorage. */
+export const browserSecureStore = {
+  getItem: async (key) => localStorage.getItem(KEY_PREFIX + key),
+  setItem: async (key, value) => localStorage.setItem(KEY_PREFIX + key, value),
+  removeItem: async (key) => localStorage.removeItem(KEY_PREFIX + key),
+};

@@ -1,0 +1,54 @@
+import { matchQuery } from '@tanstack/react-query';
+
+import { getErrorStatus } from '../../api/errors';
+import { invalidateProfileLists } from './invalidation';
+import { listProfilesByStatus } from './meQuery';
+import { getProfileQueryKey, getQueryProfileId, ME_QUERY_KEY } from './queryKeys';
+
+/**
+ * Removes the cached data of a profile that answers 403 or is no longer active in a family's /me.
+ * Returns the unsubscribe function.
+ */
+export function subscribeToProfileEviction({ queryClient, acknowledgedWrites }) {
+  const queryCache = queryClient.getQueryCache();
+
+  function evictForbiddenProfile(profileId, error) {
+    const queryKey = getProfileQueryKey(profileId);
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
+    // Removing a query that is on screen would make it refetch, and fail, in a loop.
+    for (const query of queryCache.findAll({ queryKey })) {
+      query.setState({ data: undefined, dataUpdatedAt: 0, status: 'error', error });
+    }
+    acknowledgedWrites.removeProfileWrites(profileId);
+    invalidateProfileLists(queryClient);
+  }
+
+  function evictUnlistedProfiles(me) {
+    const activeIds = listProfilesByStatus(me, 'active').map((profile) => profile.id);
+    const cachedIds = new Set([
+      ...queryCache.getAll().map(({ queryKey }) => getQueryProfileId(queryKey)),
+      ...acknowledgedWrites.getWrites().map(({ record }) => record.profileId),
+    ]);
+    for (const profileId of cachedIds) {
+      if (profileId && !activeIds.includes(profileId)) {
+        queryClient.removeQueries({
+          queryKey: getProfileQueryKey(profileId),
+          predicate: (query) => query.state.data !== undefined,
+        });
+        acknowledgedWrites.removeProfileWrites(profileId);
+      }
+    }
+  }
+
+  return queryCache.subscribe(({ query, action }) => {
+    const profileId = getQueryProfileId(query.queryKey);
+    if (action?.type === 'error' && profileId && getErrorStatus(action.error) === 403) {
+      evictForbiddenProfile(profileId, action.error);
+    }
+    const isMeQuery = matchQuery({ queryKey: ME_QUERY_KEY, exact: true }, query);
+    // A clinician's /me lists no profiles.
+    if (action?.type === 'success' && isMeQuery && action.data.user.role === 'family') {
+      evictUnlistedProfiles(action.data);
+    }
+  });
+}

@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { deviceCrypto } from './crypto';
+import { createNetworkMonitor } from './network';
+import { deviceSecureStore } from './secureStore';
+import { createSocket } from './socket';
+
+/** Everything that the app needs from the device. Components read it with `useServices()`. */
+export function createDeviceServices({ apiUrl }) {
+  return {
+    apiUrl,
+    httpAdapter: 'xhr',
+    createSocket,
+    network: createNetworkMonitor({ apiUrl }),
+    storage: AsyncStorage,
+    secureStore: deviceSecureStore,
+    crypto: deviceCrypto,
+  };
+}

@@ -1,0 +1,10 @@
+import * as SecureStore from 'expo-secure-store';
+
+const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+/** The iOS keychain or Android keystore. Every method can reject, for example while locked. */
+export const deviceSecureStore = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};
