@@ -1,0 +1,20 @@
+/**
+ * Rows have the shape of the API's responses, so routes return them as they are. Data that no
+ * response contains, such as a password, has a table of its own.
+ */
+export function createDatabase() {
+  return {
+    users: [],
+    passwordsByEmail: new Map(),
+    signInCodesByEmail: new Map(),
+    userIdsByToken: new Map(),
+    profiles: [],
+    invites: [],
+    foods: [],
+    plans: [],
+    mealLogs: [],
+    completions: [],
+    diaryEntries: [],
+    deletedRecordIds: new Set(),
+  };
+}

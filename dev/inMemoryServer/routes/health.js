@@ -1,0 +1,3 @@
+export const healthRoutes = {
+  'GET /health': () => ({ status: 200, body: { status: 'ok' } }),
+};

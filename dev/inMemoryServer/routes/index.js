@@ -1,0 +1,34 @@
+import { accountRoutes } from './account';
+import { authRoutes } from './auth';
+import { completionRoutes } from './completions';
+import { diaryRoutes } from './diary';
+import { healthRoutes } from './health';
+import { inviteRoutes } from './invites';
+import { mealLogRoutes } from './mealLogs';
+import { profileRoutes } from './profiles';
+import { todayRoutes } from './today';
+
+/**
+ * Handlers by method and OpenAPI path. A handler takes
+ * `{ db, user, token, params, query, body, publishEvent }`, and returns `{ status, body }` or
+ * throws an ApiError.
+ */
+export const routes = {
+  ...accountRoutes,
+  ...authRoutes,
+  ...completionRoutes,
+  ...diaryRoutes,
+  ...healthRoutes,
+  ...inviteRoutes,
+  ...mealLogRoutes,
+  ...profileRoutes,
+  ...todayRoutes,
+};
+
+export const PUBLIC_ROUTES = ['GET /health', 'POST /auth/request', 'POST /auth/verify'];
+
+/**
+ * Handlers of the events that a client emits, by event name. A handler takes
+ * `{ db, user, body, publishEvent }` and returns the acknowledgement.
+ */
+export const socketHandlers = {};

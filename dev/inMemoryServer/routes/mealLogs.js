@@ -1,0 +1,45 @@
+import { requireProfileAccess } from '../access';
+import { ApiError } from '../errors';
+import { findOrCreateFood } from '../foods';
+import { getPage } from '../pagination';
+import { deleteRecord, upsertRecord } from '../records';
+
+function toMealFood(db, profileId, { foodId, freeName, level }) {
+  const food = foodId
+    ? db.foods.find((row) => row.id === foodId && row.profileId === profileId)
+    : findOrCreateFood(db, profileId, freeName);
+  if (!food) {
+    throw new ApiError(404, 'not_found');
+  }
+  return { foodId: food.id, name: food.name, level };
+}
+
+function saveMealLog(request) {
+  const { db, user, body } = request;
+  requireProfileAccess(db, user, body.profileId);
+
+  return upsertRecord(request, {
+    table: db.mealLogs,
+    storedRecord: db.mealLogs.find(({ id }) => id === body.id),
+    fields: {
+      note: null,
+      photoId: null,
+      ...body,
+      foods: body.foods.map((food) => toMealFood(db, body.profileId, food)),
+      photoUrl: body.photoId ? `/photos/${body.photoId}` : null,
+    },
+  });
+}
+
+function listMealLogs({ db, user, query }) {
+  requireProfileAccess(db, user, query.profileId);
+  const mealLogs = db.mealLogs.filter(({ profileId }) => profileId === query.profileId).reverse();
+  return { status: 200, body: getPage(mealLogs, query) };
+}
+
+export const mealLogRoutes = {
+  'GET /meal-logs': listMealLogs,
+  'POST /meal-logs': saveMealLog,
+  'PUT /meal-logs/{id}': saveMealLog,
+  'DELETE /meal-logs/{id}': (request) => deleteRecord(request, request.db.mealLogs),
+};
