@@ -25,11 +25,13 @@ import { createPhotoRoutes } from './photos/routes.js';
 import { createPlanRoutes } from './plans/routes.js';
 import { createPlanTemplateRoutes } from './planTemplates/routes.js';
 import { createPrivacyRoutes } from './privacy/routes.js';
+import { createMembershipRoutes } from './profiles/membershipRoutes.js';
 import { createProfileRoutes } from './profiles/routes.js';
 import { createProviderRoutes } from './providers/routes.js';
 import { createPushRoutes } from './push/routes.js';
 import { createReportRoutes } from './reports/routes.js';
 import { createResourceRoutes } from './resources/routes.js';
+import { createSessionRoutes } from './sessions/routes.js';
 import { createTodayRoutes } from './today/routes.js';
 import { createWeekRoutes } from './week/routes.js';
 
@@ -67,7 +69,9 @@ export function createApp(options) {
   // Every route mounted below requires a session.
   app.use(createSessionMiddleware({ db, clock }));
   app.route('/', createAccountRoutes(dependencies));
+  app.route('/', createSessionRoutes(dependencies));
   app.route('/', createProfileRoutes(dependencies));
+  app.route('/', createMembershipRoutes(dependencies));
   app.route('/', createInviteRoutes(dependencies));
   app.route('/', createClinicRoutes(dependencies));
   app.route('/', createFoodRoutes(dependencies));

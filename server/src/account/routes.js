@@ -1,5 +1,147 @@
-import { OpenAPIHono } from '@hono/zod-openapi';
+import { createRoute, OpenAPIHono } from '@hono/zod-openapi';
+import { addMinutes } from 'date-fns/addMinutes';
+import { createRateLimit } from '../access/rateLimit.js';
+import { requireRole } from '../access/requireRole.js';
+import { authenticateByPassword } from '../auth/credentials.js';
+import { hashSecret } from '../auth/secrets.js';
+import { ApiError } from '../common/apiError.js';
+import { hasChanges } from '../common/changes.js';
+import { describeErrors, describeJsonBody, describeJsonResponse } from '../common/openApi.js';
+import { listMemberProfiles } from '../profiles/queries.js';
+import { deleteUser, getUser, replacePassword, updateUser } from './queries.js';
+import { accountSchema, accountUpdateSchema, passwordUpdateSchema } from './schemas.js';
 
-export function createAccountRoutes() {
-  return new OpenAPIHono();
+const RECENT_SIGN_IN_MINUTES = 10;
+
+const getAccountRoute = createRoute({
+  operationId: 'getAccount',
+  summary: 'Get the caller and the profiles of which it is a member',
+  method: 'get',
+  path: '/me',
+  responses: {
+    200: describeJsonResponse(
+      accountSchema,
+      'Profiles are in join order and include archived ones',
+    ),
+    ...describeErrors(),
+  },
+});
+
+const updateAccountRoute = createRoute({
+  operationId: 'updateAccount',
+  summary: "Set the caller's name or, for a clinician, professional title",
+  method: 'patch',
+  path: '/me',
+  request: { body: describeJsonBody(accountUpdateSchema) },
+  responses: {
+    200: describeJsonResponse(accountSchema, 'The updated account'),
+    ...describeErrors({ 403: 'forbidden' }),
+  },
+});
+
+const setPasswordRoute = createRoute({
+  operationId: 'setPassword',
+  summary: 'Set or change the password, and sign out other devices',
+  description: `Requires currentPassword, or a sign-in in the last ${RECENT_SIGN_IN_MINUTES} minutes.`,
+  method: 'put',
+  path: '/account/password',
+  request: { body: describeJsonBody(passwordUpdateSchema) },
+  responses: {
+    204: { description: 'The password is set' },
+    ...describeErrors({
+      403: 'incorrect_password, reauthentication_required',
+      429: 'rate_limited',
+    }),
+  },
+});
+
+const deleteAccountRoute = createRoute({
+  operationId: 'deleteAccount',
+  summary: "Delete the caller's account; its records stay with the clinic",
+  method: 'delete',
+  path: '/account',
+  responses: {
+    204: { description: 'The account is deleted' },
+    ...describeErrors({ 409: 'last_clinician' }),
+  },
+});
+
+function requireRecentSignIn(session, now) {
+  if (now > addMinutes(session.createdAt, RECENT_SIGN_IN_MINUTES)) {
+    const message = `currentPassword or a sign-in in the last ${RECENT_SIGN_IN_MINUTES} minutes is required`;
+    throw new ApiError(403, 'reauthentication_required', message);
+  }
+}
+
+export function createAccountRoutes({ db, clock, realtime, trustedProxyCount }) {
+  const routes = new OpenAPIHono();
+  const passwordLimit = createRateLimit({ db, trustedProxyCount }, 'currentPassword');
+
+  async function getAccount(userId) {
+    const [user, profiles] = await Promise.all([
+      getUser(db, userId),
+      listMemberProfiles(db, userId),
+    ]);
+    return { user, profiles };
+  }
+
+  async function requireCurrentPassword(context, password) {
+    const { email } = context.var.user;
+    const { refundAttempt } = await passwordLimit.consumeAttempt(context, email);
+    if (!(await authenticateByPassword(db, { email, password }))) {
+      // Not 401, which the app treats as an ended session.
+      throw new ApiError(403, 'incorrect_password', 'currentPassword is incorrect');
+    }
+    await refundAttempt();
+  }
+
+  routes.openapi(getAccountRoute, async (context) => {
+    return context.json(await getAccount(context.var.user.id), 200);
+  });
+
+  routes.openapi(updateAccountRoute, async (context) => {
+    const { user } = context.var;
+    const changes = context.req.valid('json');
+    if (changes.title) {
+      requireRole(user, 'clinician');
+    }
+
+    if (hasChanges(changes)) {
+      await updateUser(db, user.id, changes);
+    }
+    return context.json(await getAccount(user.id), 200);
+  });
+
+  routes.openapi(setPasswordRoute, async (context) => {
+    const { user, session } = context.var;
+    const { password, currentPassword } = context.req.valid('json');
+    if (currentPassword) {
+      await requireCurrentPassword(context, currentPassword);
+    } else {
+      requireRecentSignIn(session, clock.now());
+    }
+
+    const deletedSessionIds = await replacePassword(db, {
+      userId: user.id,
+      passwordHash: await hashSecret(password),
+      currentSessionId: session.id,
+    });
+    for (const sessionId of deletedSessionIds) {
+      realtime.closeSessionSockets(sessionId);
+    }
+    return context.body(null, 204);
+  });
+
+  routes.openapi(deleteAccountRoute, async (context) => {
+    const { user } = context.var;
+
+    const profileIds = await deleteUser(db, user);
+    realtime.closeUserSockets(user.id);
+    for (const profileId of profileIds) {
+      await realtime.publishProfileChanged(profileId);
+    }
+    return context.body(null, 204);
+  });
+
+  return routes;
 }

@@ -1,6 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { createOptionalTextSchema, idSchema } from '../common/fields.js';
-import { MAX_NAME_LENGTH } from '../common/limits.js';
+import { idSchema, optionalNameSchema } from '../common/fields.js';
 import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
 
 export const clinicSchema = z
@@ -8,7 +7,7 @@ export const clinicSchema = z
   .openapi('Clinic');
 
 export const clinicUpdateSchema = z
-  .object({ replyHours: createOptionalTextSchema(MAX_NAME_LENGTH).unwrap() })
+  .object({ replyHours: optionalNameSchema.unwrap() })
   .openapi('ClinicUpdate');
 
 export const clinicianSchema = z
@@ -18,5 +17,5 @@ export const clinicianSchema = z
 export const clinicianPageSchema = createPageSchema(clinicianSchema, 'ClinicianPage');
 
 export const clinicianPageQuerySchema = createPageQuerySchema(
-  z.object({ name: createOptionalTextSchema(MAX_NAME_LENGTH), id: idSchema }),
+  z.object({ name: optionalNameSchema, id: idSchema }),
 );

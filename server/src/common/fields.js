@@ -1,6 +1,8 @@
 import { z } from '@hono/zod-openapi';
 import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits.js';
 
+// ISO 8601 allows any number of fractional digits, and PostgreSQL does not.
+const MAX_TIMESTAMP_LENGTH = 35;
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2999;
 const YEAR_RANGE_MESSAGE = `year must be between ${MIN_YEAR} and ${MAX_YEAR}`;
@@ -48,12 +50,15 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const profileQuerySchema = z.object({ profileId: idSchema });
 
 export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
-export const timestampSchema = z.iso.datetime().refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
+export const timestampSchema = z.iso
+  .datetime()
+  .max(MAX_TIMESTAMP_LENGTH)
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 
 /** Device time with its UTC offset; the first ten characters are the device's calendar day. */
 export const recordedAtSchema = z.iso
   .datetime({ offset: true })
-  .max(35)
+  .max(MAX_TIMESTAMP_LENGTH)
   .refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
   .refine((text) => /(Z|[+-](0\d|1[0-4]):\d\d)$/.test(text), 'UTC offset must be under 15 hours');
 
@@ -66,4 +71,5 @@ export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH)
 
 export const levelSchema = z.int().min(0).max(5);
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
+export const optionalNameSchema = createOptionalTextSchema(MAX_NAME_LENGTH);
 export const noteSchema = createOptionalTextSchema(MAX_NOTE_LENGTH);

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { idSchema, timestampSchema } from './fields.js';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from './limits.js';
 
 function encodeCursor(sortKey) {
@@ -39,4 +40,13 @@ export function buildPage(rows, limit, getSortKey) {
   const items = rows.slice(0, limit);
   const nextCursor = rows.length > limit ? encodeCursor(getSortKey(items.at(-1))) : null;
   return { items, nextCursor };
+}
+
+/** The query of a list whose sort key is getCreationSortKey. */
+export const creationPageQuerySchema = createPageQuerySchema(
+  z.object({ createdAt: timestampSchema, id: idSchema }),
+);
+
+export function getCreationSortKey({ createdAt, id }) {
+  return { createdAt, id };
 }

@@ -14,3 +14,11 @@ export function normalizeText(text) {
     .trim()
     .normalize('NFC');
 }
+
+/** Returns a typed or pasted code in upper case, without spaces, dashes or invisible characters. */
+export function normalizeCode(code) {
+  return code
+    .normalize('NFKC')
+    .replace(/[\s\p{Dash}\p{Format}]/gu, '')
+    .toUpperCase();
+}

@@ -1,0 +1,35 @@
+import { z } from '@hono/zod-openapi';
+import { clinicSchema } from '../clinics/schemas.js';
+import { idSchema, optionalNameSchema } from '../common/fields.js';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../common/limits.js';
+import { roleEnum } from '../db/schema/index.js';
+import { profileSummarySchema } from '../profiles/schemas.js';
+
+export const userSchema = z
+  .object({
+    id: idSchema,
+    email: z.string(),
+    role: z.enum(roleEnum.enumValues),
+    name: z.string().nullable(),
+    title: z.string().nullable(),
+    hasPassword: z.boolean(),
+    clinic: z.union([clinicSchema, z.null()]),
+  })
+  .openapi('User');
+
+export const accountSchema = z
+  .object({ user: userSchema, profiles: z.array(profileSummarySchema) })
+  .openapi('Account');
+
+export const accountUpdateSchema = z
+  .object({ name: optionalNameSchema, title: optionalNameSchema })
+  .openapi('AccountUpdate');
+
+export const enteredPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+
+export const passwordUpdateSchema = z
+  .object({
+    password: z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
+    currentPassword: enteredPasswordSchema.nullish(),
+  })
+  .openapi('PasswordUpdate');

@@ -1,0 +1,36 @@
+import { z } from '@hono/zod-openapi';
+import { createTextSchema, idSchema, timestampSchema, timeZoneSchema } from '../common/fields.js';
+import { createPageSchema, creationPageQuerySchema } from '../common/pagination.js';
+import { normalizeCode } from '../common/text.js';
+import { inviteStatusEnum } from '../db/schema/index.js';
+import { subjectTypeSchema } from '../profiles/schemas.js';
+
+const MAX_ENTERED_CODE_LENGTH = 64;
+
+export const inviteSchema = z
+  .object({
+    id: idSchema,
+    profileId: idSchema,
+    code: z.string(),
+    status: z.enum(inviteStatusEnum.enumValues),
+    createdAt: timestampSchema,
+    expiresAt: timestampSchema,
+    redeemedAt: timestampSchema.nullable(),
+    redeemedBy: idSchema.nullable(),
+  })
+  .openapi('Invite');
+
+export const inviteInputSchema = z.object({ profileId: idSchema }).openapi('InviteInput');
+
+export const invitePageSchema = createPageSchema(inviteSchema, 'InvitePage');
+export const invitePageQuerySchema = creationPageQuerySchema.extend({ profileId: idSchema });
+
+export const redemptionSchema = z
+  .object({
+    // A code of the wrong format passes validation, so that it is "not recognised" like any other.
+    code: createTextSchema(MAX_ENTERED_CODE_LENGTH).overwrite(normalizeCode),
+    subjectType: subjectTypeSchema,
+    timeZone: timeZoneSchema,
+    isSubjectTypeConfirmed: z.boolean().nullish(),
+  })
+  .openapi('Redemption');

@@ -1,0 +1,72 @@
+import { z } from '@hono/zod-openapi';
+import { clinicianSchema, clinicSchema } from '../clinics/schemas.js';
+import {
+  dateSchema,
+  idSchema,
+  nameSchema,
+  noteSchema,
+  timestampSchema,
+  timeZoneSchema,
+} from '../common/fields.js';
+import { ageBandEnum, profileStatusEnum, subjectTypeEnum } from '../db/schema/index.js';
+
+export const subjectTypeSchema = z.enum(subjectTypeEnum.enumValues);
+const ageBandSchema = z.enum(ageBandEnum.enumValues);
+
+const summaryFields = {
+  id: idSchema,
+  clinicId: idSchema,
+  displayName: z.string(),
+  subjectType: subjectTypeSchema.nullable(),
+  ageBand: ageBandSchema,
+  status: z.enum(profileStatusEnum.enumValues),
+  ownerUserId: idSchema.nullable(),
+  clinicianIds: z.array(idSchema),
+  timeZone: z.string(),
+  activatedDate: dateSchema.nullable(),
+  clinic: clinicSchema,
+  clinicians: z.array(clinicianSchema),
+};
+
+const memberSchema = z
+  .object({
+    id: idSchema,
+    name: z.string().nullable(),
+    email: z.string().nullable().describe('Null unless the caller is a clinician'),
+    joinedAt: timestampSchema,
+  })
+  .openapi('Member');
+
+export const profileSummarySchema = z.object(summaryFields).openapi('ProfileSummary');
+
+export const profileSchema = z
+  .object({ ...summaryFields, safetyNote: z.string().nullable(), members: z.array(memberSchema) })
+  .openapi('Profile');
+
+export const profileInputSchema = z
+  .object({
+    id: idSchema,
+    displayName: nameSchema,
+    ageBand: ageBandSchema,
+    timeZone: timeZoneSchema,
+    subjectType: subjectTypeSchema.nullish().describe('The first redemption overwrites it'),
+    safetyNote: noteSchema,
+  })
+  .openapi('ProfileInput');
+
+/** For a field that cannot be cleared, null means unchanged. */
+function ignoreNull(schema) {
+  return schema.nullish().overwrite((value) => value ?? undefined);
+}
+
+export const profileUpdateSchema = z
+  .object({
+    displayName: ignoreNull(nameSchema),
+    ageBand: ignoreNull(ageBandSchema),
+    timeZone: ignoreNull(timeZoneSchema),
+    subjectType: ignoreNull(subjectTypeSchema),
+    safetyNote: noteSchema,
+  })
+  .openapi('ProfileUpdate');
+
+export const profileUserParamsSchema = z.object({ id: idSchema, userId: idSchema });

@@ -1,0 +1,11 @@
+import { createApiClient } from './apiClient.js';
+
+/** Requests a sign-in mail for `email`, and returns the code in it. */
+export async function requestSignInCode(server, email) {
+  await createApiClient(server).post('/auth/request', { email });
+  return server.mailer.messages.at(-1).text.match(/code=(\d{8})/)[1];
+}
+
+export function verifySignIn(server, credentials) {
+  return createApiClient(server).post('/auth/verify', credentials);
+}
