@@ -7,6 +7,10 @@ import { ActiveProfileProvider } from './ActiveProfileContext';
 import { ServicesProvider } from './ServicesContext';
 import { SessionProvider } from './SessionContext';
 
+function handleAppStateChange(appState) {
+  focusManager.setFocused(appState === 'active');
+}
+
 export function DataProviders({ services, children }) {
   const [queryClient] = useState(createQueryClient);
   const { network } = services;
@@ -14,9 +18,8 @@ export function DataProviders({ services, children }) {
   useEffect(() => network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [network]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      focusManager.setFocused(appState === 'active'),
-    );
+    handleAppStateChange(AppState.currentState);
+    const subscription = AppState.addEventListener('change', handleAppStateChange);
     return () => subscription.remove();
   }, []);
 

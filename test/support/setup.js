@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, notifyManager } from '@tanstack/react-query';
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 import { mockAppState } from './appState';
@@ -26,6 +26,5 @@ notifyManager.setScheduler((notifyObservers) => Promise.resolve().then(notifyObs
 
 beforeEach(async () => {
   mockAppState();
-  focusManager.setFocused(true);
   await AsyncStorage.clear();
 });

@@ -1,0 +1,81 @@
+import { act, waitFor } from '@testing-library/react-native';
+
+import { getErrorCode } from '../../../src/api/errors';
+import { createActiveProfile, createClinician } from '../../support/factories';
+import { renderTodayData } from '../../support/renderTodayData';
+import { delayResponses, failRequests } from '../../support/serverFaults';
+import { createFamilyFixture, createTestServer, listRequests } from '../../support/testServer';
+
+function createClinicianFixture() {
+  const server = createTestServer();
+  const user = createClinician(server);
+  return { server, user, profile: createActiveProfile(server, { clinicians: [user] }) };
+}
+
+it('replaces the data on screen with the error of a 403, without refetching in a loop', async () => {
+  const { server, user, profile } = createClinicianFixture();
+  const { result } = await renderTodayData({ server, user, profile });
+  profile.clinicianIds = [];
+
+  await act(() => result.current.today.refetch());
+
+  const statuses = listRequests(server, 'GET /today').map(({ response }) => response.status);
+  expect(statuses.filter((status) => status === 403)).toHaveLength(1);
+  expect(result.current.today.data).toBeUndefined();
+  expect(getErrorCode(result.current.today.error)).toBe('forbidden');
+});
+
+it('removes the persisted copy of a profile that answers 403', async () => {
+  const { server, user, profile } = createClinicianFixture();
+  const { result, goOffline, restartApp } = await renderTodayData({ server, user, profile });
+  profile.clinicianIds = [];
+  await act(() => result.current.today.refetch());
+
+  await goOffline();
+  await restartApp();
+
+  expect(result.current.today.data).toBeUndefined();
+});
+
+it.each([
+  ['leaves /me', { members: [] }],
+  ['is archived in /me', { status: 'archived' }],
+])('removes the cached copy of a profile that %s', async (description, profileChanges) => {
+  const { server, user, profile } = createFamilyFixture();
+  const { result, goOffline, restartApp } = await renderTodayData({ server, user, profile });
+  failRequests(server, 'GET /today', { status: 500, code: 'internal_error' });
+  Object.assign(profile, profileChanges);
+  await restartApp();
+
+  await goOffline();
+  await restartApp();
+
+  expect(result.current.today.data).toBeUndefined();
+});
+
+it("keeps a clinician's cached patients, which /me never lists", async () => {
+  const { server, user, profile } = createClinicianFixture();
+  const { result, restartApp } = await renderTodayData({ server, user, profile });
+  delayResponses(server, 'GET /today');
+  await restartApp();
+
+  await restartApp();
+
+  expect(result.current.today.data).toMatchObject({ mealLogs: [] });
+});
+
+it('keeps the text of an unsent entry for a profile that was archived', async () => {
+  const { server, user, profile } = createFamilyFixture();
+  const app = await renderTodayData({ server, user, profile });
+  await app.goOffline();
+  await app.saveMeal({ note: 'Unsent' });
+  profile.status = 'archived';
+
+  await app.goOnline();
+
+  await waitFor(() =>
+    expect(app.result.current.outboxItems).toMatchObject([
+      { status: 'rejected', errorCode: 'profile_archived', record: { note: 'Unsent' } },
+    ]),
+  );
+});
