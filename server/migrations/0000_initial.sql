@@ -359,7 +359,7 @@ CREATE UNIQUE INDEX "clinics_name_unique" ON "clinics" USING btree (lower("name"
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expiry_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_clinic_index" ON "users" USING btree ("clinic_id");--> statement-breakpoint
-CREATE INDEX "audit_events_profile_index" ON "audit_events" USING btree ("profile_id","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_viewer_index" ON "audit_events" USING btree ("profile_id",coalesce("user_id", '00000000-0000-0000-0000-000000000000'),"occurred_at") WHERE "audit_events"."is_allowed";--> statement-breakpoint
 CREATE INDEX "audit_events_user_index" ON "audit_events" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "completions_member_series_date_unique" ON "completions" USING btree ("profile_id","date","series_id","created_by") WHERE "completions"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "completions_series_index" ON "completions" USING btree ("profile_id","series_id","date") WHERE "completions"."deleted_at" is null;--> statement-breakpoint

@@ -1,7 +1,13 @@
+import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { roleEnum } from './accounts.js';
 import { timestamptz } from './columns.js';
 import { referenceAuthor } from './references.js';
+
+/** `userId`, or the nil UUID for a deleted account, so that an index scan can match it with `=`. */
+export function buildViewerKey(userId) {
+  return sql`coalesce(${userId}, '00000000-0000-0000-0000-000000000000')`;
+}
 
 export const auditEvents = pgTable(
   'audit_events',
@@ -17,7 +23,9 @@ export const auditEvents = pgTable(
     occurredAt: timestamptz('occurred_at').notNull(),
   },
   (table) => [
-    index('audit_events_profile_index').on(table.profileId, table.occurredAt, table.id),
+    index('audit_events_viewer_index')
+      .on(table.profileId, buildViewerKey(table.userId), table.occurredAt)
+      .where(sql`${table.isAllowed}`),
     index('audit_events_user_index').on(table.userId),
   ],
 );

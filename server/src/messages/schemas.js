@@ -1,0 +1,71 @@
+import { z } from '@hono/zod-openapi';
+import { createTextSchema, idSchema, recordedAtSchema, timestampSchema } from '../common/fields.js';
+import { MAX_MESSAGE_LENGTH } from '../common/limits.js';
+import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
+import { profileStatusEnum, roleEnum } from '../db/schema/index.js';
+
+const sequenceSchema = z.int().min(0);
+
+export const messageInputSchema = z
+  .object({
+    id: idSchema,
+    profileId: idSchema,
+    body: createTextSchema(MAX_MESSAGE_LENGTH, { minLength: 0 }),
+    photoId: idSchema.nullish(),
+    recordedAt: recordedAtSchema,
+  })
+  .refine(({ body, photoId }) => Boolean(body || photoId), {
+    path: ['body'],
+    message: 'must not be empty unless photoId is set',
+  })
+  .openapi('MessageInput');
+
+export const messageSchema = z
+  .object({
+    id: idSchema,
+    profileId: idSchema,
+    sequence: sequenceSchema.describe('Arrival order. It increases, but is not consecutive.'),
+    senderId: idSchema.nullable().describe('Null once the account is deleted'),
+    senderName: z.string().nullable(),
+    senderTitle: z.string().nullable(),
+    senderRole: z.enum(roleEnum.enumValues),
+    body: z.string(),
+    photoId: idSchema.nullable(),
+    photoUrl: z.string().nullable(),
+    recordedAt: timestampSchema.describe('When the message was written'),
+    sentAt: timestampSchema.describe('When the message arrived'),
+    readAt: timestampSchema.nullable().describe('When the other side first read the message'),
+  })
+  .openapi('Message');
+
+export const messagePageQuerySchema = createPageQuerySchema(sequenceSchema.min(1)).extend({
+  profileId: idSchema,
+});
+
+export const messagePageSchema = createPageSchema(messageSchema, 'MessagePage').extend({
+  lastReadSequence: sequenceSchema.describe(
+    "Other users' messages with a greater sequence are unread for the caller",
+  ),
+});
+
+export const messageReadInputSchema = z
+  .object({ profileId: idSchema, lastMessageId: idSchema })
+  .openapi('MessageReadInput');
+
+const threadSchema = z
+  .object({
+    profileId: idSchema,
+    displayName: z.string(),
+    profileStatus: z.enum(profileStatusEnum.enumValues),
+    lastMessage: z.union([messageSchema, z.null()]),
+    unreadCount: z.int(),
+  })
+  .openapi('MessageThread');
+
+export const threadPageQuerySchema = createPageQuerySchema(
+  z.object({ lastSequence: sequenceSchema, profileId: idSchema }),
+);
+
+export const threadPageSchema = createPageSchema(threadSchema, 'MessageThreadPage').extend({
+  totalUnreadCount: z.int().describe('The sum of unreadCount over all pages'),
+});
