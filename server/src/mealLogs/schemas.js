@@ -1,0 +1,39 @@
+import { z } from '@hono/zod-openapi';
+import { dateSchema, idSchema, levelSchema, timestampSchema } from '../common/fields.js';
+import { MAX_FOODS_PER_MEAL } from '../common/limits.js';
+import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
+import { mealTypeEnum } from '../db/schema/index.js';
+import { entryRequestSchema, entrySchema } from '../entries/schemas.js';
+import { foodNameSchema } from '../foods/schemas.js';
+
+export const mealTypeSchema = z.enum(mealTypeEnum.enumValues);
+const calmnessSchema = z.int().min(1).max(5);
+
+const mealFoodRequestSchema = z
+  .object({ foodId: idSchema.nullish(), freeName: foodNameSchema.nullish(), level: levelSchema })
+  .refine((food) => Boolean(food.foodId ?? food.freeName), 'must have foodId or freeName');
+
+export const mealLogRequestSchema = entryRequestSchema
+  .extend({
+    mealType: mealTypeSchema,
+    calmness: calmnessSchema,
+    foods: z.array(mealFoodRequestSchema).max(MAX_FOODS_PER_MEAL),
+    photoId: idSchema.nullish(),
+  })
+  .openapi('MealLogRequest');
+
+export const mealLogSchema = entrySchema
+  .extend({
+    mealType: mealTypeSchema,
+    calmness: calmnessSchema,
+    foods: z.array(z.object({ foodId: idSchema, name: z.string(), level: levelSchema })),
+    photoId: idSchema.nullable(),
+    photoUrl: z.string().nullable(),
+  })
+  .openapi('MealLog');
+
+export const mealLogPageSchema = createPageSchema(mealLogSchema, 'MealLogPage');
+
+export const mealLogListQuerySchema = createPageQuerySchema(
+  z.object({ date: dateSchema, recordedAt: timestampSchema.pipe(z.coerce.date()), id: idSchema }),
+).extend({ profileId: idSchema });

@@ -1,0 +1,69 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { ApiError } from '../common/apiError.js';
+import { getLocalDate } from '../common/dates.js';
+import { plans, planSteps } from '../db/schema/index.js';
+import { listPlanProblems } from './problems.js';
+import { findActivePlan, findSavedDraft, listPublishedSteps } from './queries.js';
+import { beginRevision, setRevision } from './revisions.js';
+
+function hasChangedKindOrFood(step, publishedSteps) {
+  return publishedSteps.some(
+    ({ seriesId, kind, foodId }) =>
+      seriesId === step.seriesId && (kind !== step.kind || foodId !== step.foodId),
+  );
+}
+
+/**
+ * Gives a new seriesId to each step whose kind or food differs from its published series. A draft
+ * keeps the client's seriesId, so a change that is reverted before the publish keeps the series.
+ */
+async function restartChangedSeries(transaction, draft) {
+  const seriesIds = draft.steps.map((step) => step.seriesId);
+  const publishedSteps = await listPublishedSteps(
+    transaction,
+    draft.profileId,
+    inArray(planSteps.seriesId, seriesIds),
+  );
+  const changedStepIds = draft.steps
+    .filter((step) => hasChangedKindOrFood(step, publishedSteps))
+    .map((step) => step.id);
+  await transaction
+    .update(planSteps)
+    .set({ seriesId: sql`gen_random_uuid()` })
+    .where(inArray(planSteps.id, changedStepIds));
+}
+
+/** Makes the draft the active plan. Returns `{ plan }`, or `{ problems }` with nothing changed. */
+export function publishDraft(db, { user, request, now, timeZone }) {
+  const { profileId } = request;
+  return db.transaction(async (transaction) => {
+    const { repeatedPlan, revisionValues } = await beginRevision(transaction, {
+      user,
+      request,
+      now,
+    });
+    if (repeatedPlan) {
+      return { plan: repeatedPlan };
+    }
+    const draft = await findSavedDraft(transaction, profileId);
+    if (!draft) {
+      throw new ApiError(409, 'no_draft', `profile ${profileId} has no saved draft`);
+    }
+    const problems = listPlanProblems(draft);
+    if (problems.length > 0) {
+      return { problems };
+    }
+
+    await restartChangedSeries(transaction, draft);
+    await transaction
+      .update(plans)
+      .set({ status: 'superseded' })
+      .where(and(eq(plans.profileId, profileId), eq(plans.status, 'active')));
+    await transaction
+      .update(plans)
+      .set({ ...revisionValues, status: 'active', effectiveDate: getLocalDate(now, timeZone) })
+      .where(eq(plans.id, draft.id));
+    await setRevision(transaction, profileId, revisionValues.revision);
+    return { plan: await findActivePlan(transaction, profileId) };
+  });
+}

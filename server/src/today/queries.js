@@ -1,0 +1,127 @@
+import { and, desc, eq, isNull, lt, lte, sql } from 'drizzle-orm';
+import { collectJsonArray, selectJsonObject } from '../db/json.js';
+import {
+  completions,
+  foods,
+  mealFoods,
+  mealLogs,
+  plans,
+  planSteps,
+  profiles,
+} from '../db/schema/index.js';
+import { collectMealFoods, isProfileMeal, newestMealFirst } from '../mealLogs/queries.js';
+import { planSelection } from '../plans/queries.js';
+
+const MAX_RECENT_FOODS = 12;
+// Bounds the scan for a profile that has fewer than MAX_RECENT_FOODS foods.
+const MAX_RECENT_MEALS = 30;
+
+/** For each practice step of the enclosing query's plan: its best result on its last done date. */
+function collectLastPracticeResults(db) {
+  const lastResult = db
+    .select({ date: completions.date, levelReached: completions.levelReached })
+    .from(completions)
+    .where(
+      and(
+        eq(completions.profileId, plans.profileId),
+        eq(completions.seriesId, planSteps.seriesId),
+        lt(completions.date, sql.placeholder('date')),
+        eq(completions.state, 'done'),
+        isNull(completions.deletedAt),
+      ),
+    )
+    .orderBy(desc(completions.date), sql`${completions.levelReached} desc nulls last`)
+    .limit(1)
+    .as('last_result');
+
+  return collectJsonArray(
+    selectJsonObject({
+      seriesId: planSteps.seriesId,
+      date: lastResult.date,
+      levelReached: lastResult.levelReached,
+    })
+      .from(planSteps)
+      .crossJoinLateral(lastResult)
+      .where(and(eq(planSteps.planId, plans.id), eq(planSteps.kind, 'practice')))
+      .orderBy(planSteps.order),
+  );
+}
+
+function collectRecentFoods(db) {
+  const recentMeals = db
+    .select({
+      id: mealLogs.id,
+      rank: sql`row_number() over (order by ${sql.join(newestMealFirst, sql`, `)})`.as('meal_rank'),
+    })
+    .from(mealLogs)
+    .where(isProfileMeal)
+    .orderBy(...newestMealFirst)
+    .limit(MAX_RECENT_MEALS)
+    .as('recent_meals');
+
+  return collectJsonArray(
+    selectJsonObject({ foodId: foods.id, name: foods.name })
+      .from(recentMeals)
+      .innerJoin(mealFoods, eq(mealFoods.mealLogId, recentMeals.id))
+      .innerJoin(foods, eq(foods.id, mealFoods.foodId))
+      .groupBy(foods.id)
+      .orderBy(sql`min(array[${recentMeals.rank}, ${mealFoods.order}])`)
+      .limit(MAX_RECENT_FOODS),
+  );
+}
+
+function collectLastMeals(db) {
+  const lastMeal = db
+    .select({
+      mealType: mealLogs.mealType,
+      date: mealLogs.date,
+      foods: collectMealFoods().as('offered_foods'),
+    })
+    .from(mealLogs)
+    .where(and(isProfileMeal, eq(mealLogs.mealType, sql`meal_types.value`)))
+    .orderBy(...newestMealFirst)
+    .limit(1)
+    .as('last_meal');
+
+  return collectJsonArray(
+    selectJsonObject({ mealType: lastMeal.mealType, date: lastMeal.date, foods: lastMeal.foods })
+      .from(sql`unnest(enum_range(null::meal_type)) as meal_types(value)`)
+      .crossJoinLateral(lastMeal)
+      .orderBy(lastMeal.mealType),
+  );
+}
+
+export function createTodayQueries(db) {
+  const selectPlan = db
+    .select({ plan: planSelection, lastPracticeResults: collectLastPracticeResults(db) })
+    .from(plans)
+    .where(
+      and(
+        eq(plans.profileId, sql.placeholder('profileId')),
+        lte(plans.effectiveDate, sql.placeholder('maxEffectiveDate')),
+      ),
+    )
+    .orderBy(desc(plans.version))
+    .limit(1)
+    .prepare('select_today_plan');
+  const selectSuggestions = db
+    .select({ recentFoods: collectRecentFoods(db), lastMeals: collectLastMeals(db) })
+    .from(profiles)
+    .where(eq(profiles.id, sql.placeholder('profileId')))
+    .prepare('select_meal_suggestions');
+
+  return {
+    /** Returns `{ plan, lastPracticeResults }` for the version in effect on `date`. */
+    async getPlanForDate({ profileId, date, isPastDate }) {
+      const maxEffectiveDate = isPastDate ? date : 'infinity';
+      const [row] = await selectPlan.execute({ profileId, date, maxEffectiveDate });
+      return row ?? { plan: null, lastPracticeResults: [] };
+    },
+
+    /** Returns `{ recentFoods, lastMeals }`, which the meal form offers as shortcuts. */
+    async getMealSuggestions(profileId) {
+      const [suggestions] = await selectSuggestions.execute({ profileId });
+      return suggestions;
+    },
+  };
+}

@@ -1,0 +1,114 @@
+import { describe, expect, it } from 'vitest';
+import { addClinician, createInvitedProfile } from '../support/factories.js';
+import {
+  buildDraft,
+  buildStep,
+  getDraft,
+  publishPlan,
+  saveDraft,
+} from '../support/recordFactories.js';
+import { useTestServer } from '../support/testServer.js';
+
+const server = useTestServer();
+
+const CONFLICT_RESPONSE = { status: 409, body: { error: { code: 'revision_conflict' } } };
+
+async function createCareTeam() {
+  const { profile, clinician } = await createInvitedProfile(server);
+  return { profile, clinician, colleague: await addClinician(server, profile) };
+}
+
+describe('saving a draft', () => {
+  it("returns 409 for a stale revision and keeps the colleague's text", async () => {
+    const { profile, clinician, colleague } = await createCareTeam();
+    await saveDraft(colleague, profile, { routineText: 'Colleague' });
+
+    const response = await clinician.put('/plans/draft', buildDraft(profile, { revision: 0 }));
+
+    expect(response).toMatchObject(CONFLICT_RESPONSE);
+    expect(await getDraft(clinician, profile)).toMatchObject({ routineText: 'Colleague' });
+  });
+
+  it('returns 409 when the same clinician sends other content with a stale revision', async () => {
+    const { profile, clinician } = await createCareTeam();
+    await saveDraft(clinician, profile, { routineText: 'First device' });
+
+    const response = await clinician.put(
+      '/plans/draft',
+      buildDraft(profile, { revision: 0, routineText: 'Second device' }),
+    );
+
+    expect(response).toMatchObject(CONFLICT_RESPONSE);
+  });
+
+  it('returns the saved draft for a retry of the same request', async () => {
+    const { profile, clinician } = await createCareTeam();
+    const request = buildDraft(profile, { steps: [buildStep()] });
+    const { body } = await clinician.put('/plans/draft', request);
+
+    const response = await clinician.put('/plans/draft', request);
+
+    expect(response).toMatchObject({ status: 200, body });
+  });
+
+  it('accepts exactly one of two concurrent saves', async () => {
+    const { profile, clinician, colleague } = await createCareTeam();
+
+    const responses = await Promise.all(
+      [clinician, colleague].map((client) => client.put('/plans/draft', buildDraft(profile))),
+    );
+
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+  });
+});
+
+describe('publishing', () => {
+  it("returns 409 after a colleague's newer save", async () => {
+    const { profile, clinician, colleague } = await createCareTeam();
+    const { revision } = await saveDraft(clinician, profile);
+    await saveDraft(colleague, profile);
+
+    const response = await clinician.post('/plans/publish', { profileId: profile.id, revision });
+
+    expect(response).toMatchObject(CONFLICT_RESPONSE);
+  });
+
+  it("returns the published plan for a retry and leaves a colleague's later draft", async () => {
+    const { profile, clinician, colleague } = await createCareTeam();
+    const { revision } = await saveDraft(clinician, profile);
+    const { body } = await clinician.post('/plans/publish', { profileId: profile.id, revision });
+    const laterDraft = await saveDraft(colleague, profile);
+
+    const response = await clinician.post('/plans/publish', { profileId: profile.id, revision });
+
+    expect(response).toMatchObject({ status: 200, body });
+    expect(await getDraft(colleague, profile)).toMatchObject(laterDraft);
+  });
+
+  it('leaves one active plan after two concurrent publishes', async () => {
+    const { profile, clinician, colleague } = await createCareTeam();
+    await publishPlan(clinician, profile);
+    const { revision } = await saveDraft(clinician, profile);
+
+    const responses = await Promise.all(
+      [clinician, colleague].map((client) =>
+        client.post('/plans/publish', { profileId: profile.id, revision }),
+      ),
+    );
+
+    const { body } = await clinician.get('/plans', { profileId: profile.id });
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+    expect(body.items).toMatchObject([
+      { version: 2, status: 'active' },
+      { version: 1, status: 'superseded' },
+    ]);
+  });
+
+  it('returns 409 when no draft is saved', async () => {
+    const { profile, clinician } = await createCareTeam();
+
+    const response = await clinician.post('/plans/publish', { profileId: profile.id, revision: 0 });
+
+    expect(response).toMatchObject({ status: 409, body: { error: { code: 'no_draft' } } });
+  });
+});
