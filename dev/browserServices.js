@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { deviceCrypto } from '../src/services/crypto';
 import { createSocket } from '../src/services/socket';
+import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserNetworkMonitor } from './standIns/network';
 import { browserSecureStore } from './standIns/secureStore';
 
@@ -15,5 +16,6 @@ export function createBrowserServices({ apiUrl }) {
     storage: AsyncStorage,
     secureStore: browserSecureStore,
     crypto: deviceCrypto,
+    DateTimePicker: BrowserDateTimePicker,
   };
 }

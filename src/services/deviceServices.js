@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker from '@react-native-community/datetimepicker';
 
 import { deviceCrypto } from './crypto';
 import { createNetworkMonitor } from './network';
@@ -15,5 +16,6 @@ export function createDeviceServices({ apiUrl }) {
     storage: AsyncStorage,
     secureStore: deviceSecureStore,
     crypto: deviceCrypto,
+    DateTimePicker,
   };
 }

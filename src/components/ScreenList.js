@@ -1,0 +1,35 @@
+import { FlatList } from 'react-native';
+
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { NextPageStatus } from './NextPageStatus';
+import { QueryFallback } from './QueryFallback';
+import { screenContentStyle } from './ScreenScrollView';
+
+/**
+ * A Screen's virtualized body for the rows (`data`) of a plain or infinite `query`, with its
+ * loading, error and empty states, pull to refresh, and paging. Other props reach FlatList.
+ */
+export function ScreenList({ query, errorTitle, emptyState, ...listProps }) {
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function handleEndReached() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlatList
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={screenContentStyle}
+      refreshControl={refreshControl}
+      ListEmptyComponent={
+        query.data ? emptyState : <QueryFallback query={query} errorTitle={errorTitle} />
+      }
+      ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
+      onEndReached={handleEndReached}
+      {...listProps}
+    />
+  );
+}

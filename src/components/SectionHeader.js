@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../constants/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconCircle } from './IconCircle';
+
+/** A card's title row. The right edge holds a link (`actionLabel`) or any `trailing` element. */
+export function SectionHeader({ title, icon, tone, trailing, actionLabel, onActionPress }) {
+  return (
+    <View style={styles.header}>
+      {icon && <IconCircle icon={icon} tone={tone} size={28} />}
+      <AppText role="heading" variant="cardTitle" style={styles.title}>
+        {title}
+      </AppText>
+      {trailing}
+      {actionLabel && (
+        <Button
+          isCompact
+          variant="text"
+          label={actionLabel}
+          style={styles.action}
+          onPress={onActionPress}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  action: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+});
