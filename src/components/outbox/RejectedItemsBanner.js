@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useOutboxItems } from '../../hooks/useOutbox';
+import { Banner } from '../Banner';
+
+export function RejectedItemsBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rejectedCount = useOutboxItems().filter(({ status }) => status === 'rejected').length;
+
+  if (rejectedCount === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="error-outline"
+      tone="accent"
+      message={t('outbox.rejectedNotice', { count: rejectedCount })}
+      onPress={() => navigation.navigate('Outbox')}
+    />
+  );
+}

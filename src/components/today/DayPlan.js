@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { STEP_KINDS, STEP_KIND_STYLES } from '../../constants/steps';
+import {
+  findEffectiveCompletion,
+  findLastPracticeResult,
+  selectStepsForWeekday,
+} from '../../utils/planSteps';
+import { Card } from '../Card';
+import { DividedList } from '../DividedList';
+import { EmptyState } from '../EmptyState';
+import { SectionHeader } from '../SectionHeader';
+import { CareTeamText } from './CareTeamText';
+import { ChecklistStepRow } from './ChecklistStepRow';
+import { PracticeStepRow } from './PracticeStepRow';
+
+/**
+ * The steps of `plan` for one ISO `weekday`, a card per kind. Without `onStepPress`, as in the
+ * clinician's preview, the rows are read-only.
+ */
+export function DayPlan({
+  plan,
+  weekday,
+  completions = [],
+  lastPracticeResults = [],
+  onStepPress,
+}) {
+  const { t } = useTranslation();
+  const steps = selectStepsForWeekday(plan, weekday);
+
+  function renderStep(step) {
+    const StepRow = step.kind === 'practice' ? PracticeStepRow : ChecklistStepRow;
+    return (
+      <StepRow
+        key={step.seriesId}
+        step={step}
+        completion={findEffectiveCompletion(step, completions)}
+        lastResult={findLastPracticeResult(step, lastPracticeResults)}
+        onPress={onStepPress && (() => onStepPress(step))}
+      />
+    );
+  }
+
+  function renderSection(kind) {
+    const sectionSteps = steps.filter((step) => step.kind === kind);
+    const hasRoutineText = kind === 'routine' && Boolean(plan.routineText);
+
+    if (sectionSteps.length === 0 && !hasRoutineText) {
+      return null;
+    }
+    return (
+      <Card key={kind}>
+        <SectionHeader title={t(`today.stepKinds.${kind}`)} {...STEP_KIND_STYLES[kind]} />
+        {sectionSteps.length > 0 && <DividedList>{sectionSteps.map(renderStep)}</DividedList>}
+        {hasRoutineText && (
+          <CareTeamText isCollapsible label={t('today.routineText')} text={plan.routineText} />
+        )}
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      {steps.length === 0 && (
+        <EmptyState
+          icon="spa"
+          tone="success"
+          title={t('today.noSteps.title')}
+          message={t('today.noSteps.message')}
+        />
+      )}
+      {STEP_KINDS.map(renderSection)}
+    </>
+  );
+}

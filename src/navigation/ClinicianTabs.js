@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { CaseloadScreen } from '../screens/clinician/CaseloadScreen';
+import { InboxScreen } from '../screens/clinician/InboxScreen';
+import { ProfileScreen } from '../screens/settings/ProfileScreen';
+import { TAB_OPTIONS } from './options';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+export function ClinicianTabs() {
+  const { t } = useTranslation();
+
+  return (
+    <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen
+        name="Caseload"
+        component={CaseloadScreen}
+        options={{ title: t('tabs.caseload'), tabBarIconName: 'groups' }}
+      />
+      <Tab.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{ title: t('tabs.messages'), tabBarIconName: 'chat-bubble' }}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ title: t('tabs.profile'), tabBarIconName: 'person' }}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EntryDateChip } from '../../components/EntryDateChip';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { DaySteps } from '../../components/today/DaySteps';
+import { MealLogsCard } from '../../components/today/MealLogsCard';
+import { useActiveProfile } from '../../context/ActiveProfileContext';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useToday } from '../../hooks/useToday';
+import { shiftDate } from '../../utils/entryDates';
+
+/** Records steps and meals for one of the last seven days. */
+export function EarlierDayScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { profile } = useActiveProfile();
+  const currentDate = useCurrentDate();
+  const [date, setDate] = useState(() => shiftDate(currentDate, -1));
+  const dayQuery = useToday(profile.id, date);
+  const day = dayQuery.data;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('today.earlierDay.title')}
+          subtitle={t('common.forProfile', { name: profile.displayName })}
+          trailing={<EntryDateChip value={date} onChange={setDate} />}
+        />
+      }
+      actions={
+        <Button
+          icon="restaurant"
+          label={t('today.logMeal')}
+          onPress={() => navigation.navigate('MealForm', { date })}
+        />
+      }
+    >
+      <ScreenScrollView onRefresh={dayQuery.refetch}>
+        {!day && <QueryFallback query={dayQuery} errorTitle={t('today.earlierDay.loadError')} />}
+        {day?.plan && <DaySteps profileId={profile.id} day={day} />}
+        {day && <MealLogsCard title={t('today.earlierDay.meals')} mealLogs={day.mealLogs} />}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { DividedList } from '../../components/DividedList';
+import { LevelRing } from '../../components/LevelRing';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SCORE_ICONS } from '../../constants/scores';
+import { getAuthorLabel } from '../../utils/authorLabels';
+import { formatFullDate } from '../../utils/dateLabels';
+
+/** Shows `route.params.mealLog` to another caregiver or to a clinician. */
+export function MealDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { mealLog } = route.params;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t(`meals.types.${mealLog.mealType}`)}
+          subtitle={formatFullDate(mealLog.date)}
+        />
+      }
+    >
+      <ScreenScrollView>
+        <Card>
+          <ListRow
+            icon={SCORE_ICONS.calmness[mealLog.calmness]}
+            tone="secondary"
+            title={t(`scores.calmness.${mealLog.calmness}`)}
+            subtitle={t('today.recordedBy', { name: getAuthorLabel(mealLog) })}
+          />
+        </Card>
+        <Card>
+          <SectionHeader icon="restaurant" title={t('meals.detail.foods')} />
+          <DividedList>
+            {mealLog.foods.map(({ foodId, name, level }) => (
+              <ListRow
+                key={foodId}
+                leading={<LevelRing level={level} />}
+                title={name}
+                subtitle={t(`levels.full.${level}`)}
+                onPress={() =>
+                  navigation.navigate('Food', { profileId: mealLog.profileId, foodId })
+                }
+              />
+            ))}
+          </DividedList>
+        </Card>
+        {Boolean(mealLog.note) && (
+          <Card>
+            <SectionHeader icon="sticky-note-2" tone="warning" title={t('meals.detail.note')} />
+            <AppText selectable>{mealLog.note}</AppText>
+          </Card>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
+import { EntryDateChip } from '../../components/EntryDateChip';
+import { FormError } from '../../components/FormError';
+import { MealFoodsCard } from '../../components/meals/MealFoodsCard';
+import { getMealFormValues, mealSchema } from '../../components/meals/mealSchema';
+import { NoteCard } from '../../components/NoteCard';
+import { ScorePicker } from '../../components/ScorePicker';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SubmitButton } from '../../components/SubmitButton';
+import { MEAL_TYPES } from '../../constants/meals';
+import { useEntryForm } from '../../hooks/useEntryForm';
+import { useMealFoods } from '../../hooks/useMealFoods';
+import { useMealLogActions } from '../../hooks/useMealLogs';
+
+/** Logs a meal on `route.params.date`, or edits and deletes `route.params.mealLog`. */
+export function MealFormScreen({ route }) {
+  const { t } = useTranslation();
+  const { mealLog } = route.params;
+  const { saveMealLog, deleteMealLog } = useMealLogActions();
+  const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
+  const { form, profile, commitEntry } = useEntryForm({
+    schema: mealSchema,
+    defaultValues: getMealFormValues(route.params),
+  });
+  const mealFoods = useMealFoods(form, profile.id);
+  const { control } = form;
+
+  const submitForm = form.handleSubmit((values) =>
+    commitEntry(() => saveMealLog({ ...values, profileId: profile.id }, mealLog)),
+  );
+
+  function handleSave() {
+    // A food that was typed but not added joins the meal, where validation asks for its level.
+    mealFoods.addTypedFoods();
+    submitForm();
+  }
+
+  function handleDelete() {
+    setIsDeleteDialogVisible(false);
+    form.reset();
+    commitEntry(() => deleteMealLog(mealLog), t('meals.deleted'));
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          variant="close"
+          title={mealLog ? t('meals.editTitle') : t('today.logMeal')}
+          subtitle={t('common.forProfile', { name: profile.displayName })}
+          trailing={
+            <Controller
+              control={control}
+              name="date"
+              render={({ field }) => (
+                <EntryDateChip value={field.value} onChange={field.onChange} />
+              )}
+            />
+          }
+        />
+      }
+      actions={
+        <>
+          <FormError control={control} />
+          <SubmitButton
+            control={control}
+            label={mealLog ? t('common.saveChanges') : t('common.save')}
+            onPress={handleSave}
+          />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        <Controller
+          control={control}
+          name="mealType"
+          render={({ field }) => (
+            <SegmentedControl
+              label={t('meals.typeLabel')}
+              options={MEAL_TYPES.map((value) => ({ value, label: t(`meals.types.${value}`) }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <MealFoodsCard control={control} mealFoods={mealFoods} />
+        <Card>
+          <Controller
+            control={control}
+            name="calmness"
+            render={({ field, fieldState }) => (
+              <ScorePicker
+                label={t('meals.calmnessQuestion')}
+                scale="calmness"
+                value={field.value}
+                errorMessage={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </Card>
+        <NoteCard control={control} />
+        {mealLog && (
+          <Button
+            variant="destructiveSurface"
+            icon="delete"
+            label={t('meals.delete')}
+            onPress={() => setIsDeleteDialogVisible(true)}
+          />
+        )}
+      </ScreenScrollView>
+      <DiscardChangesDialog control={control} />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isDeleteDialogVisible}
+        title={t('meals.deleteDialog.title')}
+        message={t('meals.deleteDialog.message')}
+        confirmLabel={t('common.delete')}
+        onConfirm={handleDelete}
+        onCancel={() => setIsDeleteDialogVisible(false)}
+      />
+    </Screen>
+  );
+}

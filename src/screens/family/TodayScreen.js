@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { RejectedItemsBanner } from '../../components/outbox/RejectedItemsBanner';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { DaySteps } from '../../components/today/DaySteps';
+import { GreetingCard } from '../../components/today/GreetingCard';
+import { MealLogsCard } from '../../components/today/MealLogsCard';
+import { useActiveProfile } from '../../context/ActiveProfileContext';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useToday } from '../../hooks/useToday';
+
+export function TodayScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { profile } = useActiveProfile();
+  const date = useCurrentDate();
+  const todayQuery = useToday(profile.id, date);
+  const day = todayQuery.data;
+
+  return (
+    <Screen>
+      <ScreenScrollView onRefresh={todayQuery.refetch}>
+        <GreetingCard
+          profile={profile}
+          date={date}
+          onLogMealPress={() => navigation.navigate('MealForm', { date })}
+          onDiaryPress={() => navigation.navigate('Diary', { date })}
+        />
+        <RejectedItemsBanner />
+        {!day && <QueryFallback query={todayQuery} errorTitle={t('today.loadError')} />}
+        {day?.plan && <DaySteps profileId={profile.id} day={day} />}
+        {day && !day.plan && (
+          <EmptyState
+            icon="event-note"
+            title={t('today.noPlan.title')}
+            message={t('today.noPlan.message')}
+          >
+            <Button
+              isCompact
+              variant="tonal"
+              icon="chat-bubble"
+              label={t('today.noPlan.action')}
+              onPress={() => navigation.navigate('Messages')}
+            />
+          </EmptyState>
+        )}
+        {day && (
+          <>
+            <MealLogsCard title={t('today.loggedToday')} mealLogs={day.mealLogs} />
+            <Button
+              isCompact
+              variant="text"
+              icon="history"
+              label={t('today.earlierDay.action')}
+              onPress={() => navigation.navigate('EarlierDay')}
+            />
+          </>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
