@@ -1,0 +1,34 @@
+import path from 'node:path';
+
+const EXPORT_DIRECTORY = path.resolve(import.meta.dirname, '../../dev/dist');
+const EXPORT_PATH_PATTERN = /^\/($|_expo\/|assets\/)/;
+
+/**
+ * Opens the exported preview in a new page of `context`, on the clock of `server`. Its files are
+ * served from disk, so a reload works offline, as a cold start does on a phone.
+ */
+export async function openPreview(context, server) {
+  await context.clock.install({ time: server.clock.now() });
+  await context.route(
+    ({ pathname }) => EXPORT_PATH_PATTERN.test(pathname),
+    (route) => {
+      const pathname = decodeURIComponent(new URL(route.request().url()).pathname);
+      const fileName = pathname === '/' ? 'index.html' : pathname;
+      return route.fulfill({ path: path.join(EXPORT_DIRECTORY, fileName) });
+    },
+  );
+  const page = await context.newPage();
+  await page.goto(`${server.url}/?apiUrl=${server.url}`);
+  return page;
+}
+
+/** Signs in on the welcome screen with the code that `server` mails to `email`. */
+export async function signIn(page, server, email) {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
+  const codeInput = page.getByLabel('Sign-in code');
+  await codeInput.waitFor();
+  const mail = server.sentMail.findLast(({ to }) => to === email);
+  await codeInput.fill(mail.text.match(/\d{8}/)[0]);
+  await codeInput.waitFor({ state: 'detached' });
+}
