@@ -1,5 +1,34 @@
-import { OpenAPIHono } from '@hono/zod-openapi';
+import { createRoute, OpenAPIHono } from '@hono/zod-openapi';
+import { requireRole } from '../access/requireRole.js';
+import { describeErrors, describeJsonResponse } from '../common/openApi.js';
+import { createCaseloadReader } from './caseloadReader.js';
+import { caseloadPageSchema, caseloadQuerySchema } from './schemas.js';
 
-export function createCaseloadRoutes() {
-  return new OpenAPIHono();
+const listCaseloadRoute = createRoute({
+  operationId: 'listCaseload',
+  method: 'get',
+  path: '/caseload',
+  summary: 'List the profiles whose care team includes the caller',
+  request: { query: caseloadQuerySchema },
+  responses: {
+    200: describeJsonResponse(
+      caseloadPageSchema,
+      'Profiles with a review reason first, then by name',
+    ),
+    ...describeErrors({ 403: 'forbidden' }),
+  },
+});
+
+export function createCaseloadRoutes({ db, clock }) {
+  const routes = new OpenAPIHono();
+  const { readPage } = createCaseloadReader({ db, clock });
+
+  routes.openapi(listCaseloadRoute, async (context) => {
+    const { user } = context.var;
+    requireRole(user, 'clinician');
+
+    return context.json(await readPage(user, context.req.valid('query')), 200);
+  });
+
+  return routes;
 }

@@ -7,10 +7,11 @@ import {
   describeProfileErrors,
 } from '../common/openApi.js';
 import { buildPage } from '../common/pagination.js';
+import { isEdit } from '../entries/edits.js';
 import { createDiaryQueries } from './queries.js';
 import { getDiaryKind, getReadableAuthorId, requireSameDayEdit } from './rules.js';
 import {
-  diaryEntryInputSchema,
+  diaryEntryRequestSchema,
   diaryEntrySchema,
   diaryPageSchema,
   diaryParamsSchema,
@@ -23,11 +24,11 @@ const saveDiaryEntryRoute = createRoute({
   path: '/diary/{date}',
   summary: "Create or edit the caller's diary entry of a day",
   description: 'An entry keeps its first id, also when another device edits it with a new one.',
-  request: { params: diaryParamsSchema, body: describeJsonBody(diaryEntryInputSchema) },
+  request: { params: diaryParamsSchema, body: describeJsonBody(diaryEntryRequestSchema) },
   responses: {
     200: describeJsonResponse(diaryEntrySchema, 'The stored entry, after an edit or a repeat'),
     201: describeJsonResponse(diaryEntrySchema, 'The new entry'),
-    ...describeProfileErrors({ 409: 'id_conflict', 422: 'date_in_future, diary_edit_closed' }),
+    ...describeProfileErrors({ 422: 'date_in_future, diary_edit_closed' }),
   },
 });
 
@@ -74,13 +75,17 @@ export function createDiaryRoutes({ db, clock, realtime, requireProfileAccess })
     const entryKey = { profileId, authorId: user.id, date };
     const storedEntry = await queries.findEntry(entryKey);
     if (!storedEntry) {
-      throw new ApiError(409, 'id_conflict', `id ${id} belongs to another diary entry`);
+      throw new ApiError(
+        403,
+        'forbidden',
+        'id belongs to an entry of another author, profile or date',
+      );
     }
     if (isCreated) {
       await realtime.publishProfileChanged(profileId);
       return context.json(storedEntry, 201);
     }
-    if (content.recordedAt <= storedEntry.recordedAt) {
+    if (!isEdit(storedEntry, content)) {
       return context.json(storedEntry, 200);
     }
 

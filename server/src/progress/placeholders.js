@@ -13,3 +13,13 @@ export function matchProfileIds(column) {
 export function matchProfileRange(table) {
   return and(eq(table.profileId, PROFILE_ID), between(table.date, START_DATE, END_DATE));
 }
+
+/** Returns the placeholder values that cover every `{ profile, startDate, endDate }` of `ranges`. */
+export function mergeRanges(ranges) {
+  const dates = ranges.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
+  return {
+    profileIds: ranges.map(({ profile }) => profile.id),
+    startDate: dates.at(0),
+    endDate: dates.at(-1),
+  };
+}

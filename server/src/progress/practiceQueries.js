@@ -1,9 +1,17 @@
 import { and, between, eq, gte, isNull, lte, max, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { collectJsonArray, selectJsonObject } from '../db/json.js';
 import { completions, foods, plans, planSteps } from '../db/schema/index.js';
 import { groupRows } from './aggregates.js';
-import { END_DATE, matchProfileIds, START_DATE } from './placeholders.js';
+import { END_DATE, matchProfileIds, mergeRanges, START_DATE } from './placeholders.js';
 import { listScheduledPractice } from './scheduledPractice.js';
+
+const STEP_COLUMNS = {
+  seriesId: planSteps.seriesId,
+  title: planSteps.title,
+  foodId: foods.id,
+  foodName: foods.name,
+};
 
 /** Selects the versions that can be in effect in the date range, each with its practice steps. */
 function selectPlans(db) {
@@ -14,22 +22,17 @@ function selectPlans(db) {
     .where(
       and(eq(earlierPlans.profileId, plans.profileId), lte(earlierPlans.effectiveDate, START_DATE)),
     );
-  const practiceSteps = db
-    .select({
-      steps: sql`coalesce(json_agg(json_build_object(
-        'seriesId', ${planSteps.seriesId}, 'title', ${planSteps.title},
-        'foodId', ${foods.id}, 'foodName', ${foods.name}, 'weekdays', ${planSteps.weekdays}
-      ) order by ${planSteps.order}), '[]')`,
-    })
+  const practiceSteps = selectJsonObject({ ...STEP_COLUMNS, weekdays: planSteps.weekdays })
     .from(planSteps)
     .innerJoin(foods, eq(foods.id, planSteps.foodId))
-    .where(and(eq(planSteps.planId, plans.id), eq(planSteps.kind, 'practice')));
+    .where(and(eq(planSteps.planId, plans.id), eq(planSteps.kind, 'practice')))
+    .orderBy(planSteps.order);
 
   return db
     .select({
       profileId: plans.profileId,
       effectiveDate: plans.effectiveDate,
-      steps: sql`${practiceSteps}`,
+      steps: collectJsonArray(practiceSteps),
     })
     .from(plans)
     .where(
@@ -47,11 +50,8 @@ function selectPracticeCompletions(db) {
     .select({
       profileId: completions.profileId,
       date: completions.date,
-      seriesId: completions.seriesId,
       state: completions.state,
-      title: planSteps.title,
-      foodId: foods.id,
-      foodName: foods.name,
+      ...STEP_COLUMNS,
     })
     .from(completions)
     .innerJoin(planSteps, eq(planSteps.id, completions.stepId))
@@ -72,12 +72,7 @@ export function createPracticeQueries(db) {
 
   /** Returns the scheduled practice of each `{ profile, startDate, endDate }` in two statements. */
   async function listPracticeOfProfiles(ranges) {
-    const dates = ranges.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
-    const parameters = {
-      profileIds: ranges.map(({ profile }) => profile.id),
-      startDate: dates.at(0),
-      endDate: dates.at(-1),
-    };
+    const parameters = mergeRanges(ranges);
     const [planRows, completionRows] = await Promise.all([
       plansQuery.execute(parameters),
       completionsQuery.execute(parameters),

@@ -1,0 +1,95 @@
+import { getLocalDate, listDates } from '../common/dates.js';
+import { buildPage } from '../common/pagination.js';
+import { normalizeText } from '../common/text.js';
+import { countUnreadMessages } from '../messages/threadQueries.js';
+import { groupRows, listGroups } from '../progress/aggregates.js';
+import { createPracticeQueries } from '../progress/practiceQueries.js';
+import { summarizePractice } from '../progress/scheduledPractice.js';
+import { getWeekRange } from '../week/weekSummary.js';
+import { getCursor, sortRowsAfterCursor } from './caseloadOrder.js';
+import { createCaseloadQueries } from './queries.js';
+import { listReviewReasons } from './reviewReasons.js';
+
+function filterProfiles(profiles, { status, search }) {
+  const statuses = status ? [status] : ['active', 'invited'];
+  const normalizedSearch = normalizeText(search);
+  return profiles.filter(
+    (profile) =>
+      statuses.includes(profile.status) &&
+      normalizeText(profile.displayName).includes(normalizedSearch),
+  );
+}
+
+/** Returns `{ profile, startDate, endDate }` for the 7 days up to each profile's own today. */
+function listWeekRanges(profiles, now) {
+  return listGroups(profiles, 'timeZone').flatMap((group) => {
+    const { startDate, endDate } = getWeekRange(getLocalDate(now, group[0].timeZone));
+    return group.map((profile) => ({ profile, startDate, endDate }));
+  });
+}
+
+export function createCaseloadReader({ db, clock }) {
+  const queries = createCaseloadQueries(db);
+  const { listPracticeOfProfiles } = createPracticeQueries(db);
+
+  async function addReviewReasons(user, ranges) {
+    const [unreadCounts, diaryEntries, reachedFoods] = await Promise.all([
+      countUnreadMessages(db, user),
+      queries.listFlaggedDiaryEntries(ranges),
+      queries.listReachedFoods(ranges),
+    ]);
+    const getDiaryEntries = groupRows(diaryEntries, 'profileId');
+    const getReachedFoods = groupRows(reachedFoods, 'profileId');
+
+    return ranges.map((range) => {
+      const { profile, startDate, endDate } = range;
+      const unreadCount = unreadCounts.get(profile.id) ?? 0;
+      const reviewReasons = listReviewReasons({
+        profile,
+        today: endDate,
+        unreadCount,
+        flaggedDiaryEntries: getDiaryEntries(profile.id).filter(
+          ({ date }) => date >= startDate && date <= endDate,
+        ),
+        reachedFoods: getReachedFoods(profile.id).map((row) => row.food),
+      });
+      return { ...range, unreadCount, reviewReasons };
+    });
+  }
+
+  async function buildItems(rows) {
+    const [practiceLists, logDates] = await Promise.all([
+      listPracticeOfProfiles(rows),
+      queries.listLogDates(rows),
+    ]);
+    const getLogDates = groupRows(logDates, 'profileId');
+
+    return rows.map(({ profile, startDate, endDate, unreadCount, reviewReasons }, index) => ({
+      ...profile,
+      today: endDate,
+      unreadCount,
+      reviewReasons,
+      practice: summarizePractice(practiceLists[index]),
+      activity: listDates(startDate, endDate).map((date) => ({
+        date,
+        hasLog: getLogDates(profile.id).some((row) => row.date === date),
+      })),
+    }));
+  }
+
+  /** The order depends on the review reasons, so they are loaded for every matching profile. */
+  async function readPage(user, { status, search, cursor, limit }) {
+    const profiles = await queries.listProfiles(user.id);
+    const ranges = listWeekRanges(filterProfiles(profiles, { status, search }), clock.now());
+    const rows = await addReviewReasons(user, ranges);
+    const page = buildPage(sortRowsAfterCursor(rows, { cursor, profiles }), limit, getCursor);
+    return {
+      items: await buildItems(page.items),
+      nextCursor: page.nextCursor,
+      totalCount: rows.length,
+      reviewCount: rows.filter((row) => row.reviewReasons.length > 0).length,
+    };
+  }
+
+  return { readPage };
+}

@@ -1,0 +1,117 @@
+import { and, count, eq, gte, isNull, lte, max, ne, or, sql } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import {
+  completions,
+  diaryEntries,
+  foods,
+  mealLogs,
+  planFoods,
+  plans,
+  profileClinicians,
+  profileMembers,
+  profiles,
+} from '../db/schema/index.js';
+import { selectLatestFoodOffers } from '../progress/foodOffers.js';
+import { matchProfileIds, mergeRanges, START_DATE } from '../progress/placeholders.js';
+import { MAX_LOW_MOOD_SCORE, MIN_HIGH_STRESS_SCORE, TARGET_OFFER_COUNT } from './reviewReasons.js';
+
+// A log is a meal or a completion. A diary entry is not.
+
+function selectProfiles(db) {
+  const selectLastDate = (table) =>
+    db
+      .select({ date: max(table.date) })
+      .from(table)
+      .where(and(eq(table.profileId, profiles.id), isNull(table.deletedAt)));
+
+  return db
+    .select({
+      id: profiles.id,
+      displayName: profiles.displayName,
+      ageBand: profiles.ageBand,
+      subjectType: profiles.subjectType,
+      status: profiles.status,
+      timeZone: profiles.timeZone,
+      activatedDate: profiles.activatedDate,
+      activePlanVersion: plans.version,
+      lastLogDate: sql`greatest(${selectLastDate(mealLogs)}, ${selectLastDate(completions)})`,
+    })
+    .from(profileClinicians)
+    .innerJoin(profiles, eq(profiles.id, profileClinicians.profileId))
+    .leftJoin(plans, and(eq(plans.profileId, profiles.id), eq(plans.status, 'active')))
+    .where(eq(profileClinicians.userId, sql.placeholder('clinicianId')));
+}
+
+function selectFlaggedDiaryEntries(db) {
+  const { profileId, createdBy, date, kind, score } = diaryEntries;
+  return db
+    .select({ profileId, createdBy, date, kind })
+    .from(diaryEntries)
+    .innerJoin(
+      profileMembers,
+      and(eq(profileMembers.profileId, profileId), eq(profileMembers.userId, createdBy)),
+    )
+    .where(
+      and(
+        matchProfileIds(profileId),
+        gte(date, START_DATE),
+        or(
+          and(eq(kind, 'caregiverStress'), gte(score, MIN_HIGH_STRESS_SCORE)),
+          and(eq(kind, 'selfMood'), lte(score, MAX_LOW_MOOD_SCORE)),
+        ),
+      ),
+    );
+}
+
+function selectReachedFoods(db) {
+  const offers = selectLatestFoodOffers(db, planFoods.foodId, TARGET_OFFER_COUNT);
+  const offerCountAtTarget = db
+    .select({ offerCount: count() })
+    .from(offers)
+    .where(gte(offers.level, planFoods.targetLevel));
+
+  return db
+    .select({
+      profileId: plans.profileId,
+      food: { foodId: foods.id, name: foods.name, targetLevel: planFoods.targetLevel },
+    })
+    .from(plans)
+    .innerJoin(planFoods, eq(planFoods.planId, plans.id))
+    .innerJoin(foods, eq(foods.id, planFoods.foodId))
+    .where(
+      and(
+        matchProfileIds(plans.profileId),
+        eq(plans.status, 'active'),
+        ne(planFoods.category, 'safe'),
+        eq(offerCountAtTarget, TARGET_OFFER_COUNT),
+      ),
+    )
+    .orderBy(planFoods.order);
+}
+
+function selectLogDates(db) {
+  const selectDates = (table) =>
+    db
+      .select({ profileId: table.profileId, date: table.date })
+      .from(table)
+      .where(
+        and(matchProfileIds(table.profileId), gte(table.date, START_DATE), isNull(table.deletedAt)),
+      );
+
+  return union(selectDates(mealLogs), selectDates(completions));
+}
+
+/** Each query is one statement for any number of profiles. */
+export function createCaseloadQueries(db) {
+  const profilesQuery = selectProfiles(db).prepare('caseload_profiles');
+  const diaryQuery = selectFlaggedDiaryEntries(db).prepare('caseload_flagged_diary_entries');
+  const reachedFoodsQuery = selectReachedFoods(db).prepare('caseload_reached_foods');
+  const logDatesQuery = selectLogDates(db).prepare('caseload_log_dates');
+
+  return {
+    listProfiles: (clinicianId) => profilesQuery.execute({ clinicianId }),
+    listFlaggedDiaryEntries: (ranges) => diaryQuery.execute(mergeRanges(ranges)),
+    listReachedFoods: (ranges) => reachedFoodsQuery.execute(mergeRanges(ranges)),
+    listLogDates: (ranges) => logDatesQuery.execute(mergeRanges(ranges)),
+  };
+}
