@@ -77,10 +77,10 @@ export function createAccountRoutes({ db, clock, realtime, trustedProxyCount }) 
   const routes = new OpenAPIHono();
   const passwordLimit = createRateLimit({ db, trustedProxyCount }, 'currentPassword');
 
-  async function getAccount(userId) {
+  async function getAccount(caller) {
     const [user, profiles] = await Promise.all([
-      getUser(db, userId),
-      listMemberProfiles(db, userId),
+      getUser(db, caller.id),
+      listMemberProfiles(db, caller),
     ]);
     return { user, profiles };
   }
@@ -96,7 +96,7 @@ export function createAccountRoutes({ db, clock, realtime, trustedProxyCount }) 
   }
 
   routes.openapi(getAccountRoute, async (context) => {
-    return context.json(await getAccount(context.var.user.id), 200);
+    return context.json(await getAccount(context.var.user), 200);
   });
 
   routes.openapi(updateAccountRoute, async (context) => {
@@ -109,7 +109,7 @@ export function createAccountRoutes({ db, clock, realtime, trustedProxyCount }) 
     if (hasChanges(changes)) {
       await updateUser(db, user.id, changes);
     }
-    return context.json(await getAccount(user.id), 200);
+    return context.json(await getAccount(user), 200);
   });
 
   routes.openapi(setPasswordRoute, async (context) => {

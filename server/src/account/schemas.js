@@ -3,7 +3,7 @@ import { clinicSchema } from '../clinics/schemas.js';
 import { idSchema, optionalNameSchema } from '../common/fields.js';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../common/limits.js';
 import { roleEnum } from '../db/schema/index.js';
-import { profileSummarySchema } from '../profiles/schemas.js';
+import { profileSchema } from '../profiles/schemas.js';
 
 export const userSchema = z
   .object({
@@ -18,7 +18,7 @@ export const userSchema = z
   .openapi('User');
 
 export const accountSchema = z
-  .object({ user: userSchema, profiles: z.array(profileSummarySchema) })
+  .object({ user: userSchema, profiles: z.array(profileSchema) })
   .openapi('Account');
 
 export const accountUpdateSchema = z

@@ -1,52 +1,48 @@
-import { and, eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { clinicColumns, clinicianColumns } from '../clinics/queries.js';
+import { collectJsonArray, selectJsonObject } from '../db/json.js';
 import { clinics, profileClinicians, profileMembers, profiles, users } from '../db/schema/index.js';
 
+/** Selects profiles with their clinic, and their enabled clinicians and members in join order. */
 function selectProfiles(db) {
+  const clinicians = selectJsonObject(clinicianColumns)
+    .from(profileClinicians)
+    .innerJoin(users, eq(users.id, profileClinicians.userId))
+    .where(and(eq(profileClinicians.profileId, profiles.id), isNull(users.disabledAt)))
+    .orderBy(profileClinicians.createdAt, users.id);
+  const members = selectJsonObject({
+    id: users.id,
+    name: users.name,
+    email: users.email,
+    joinedAt: profileMembers.joinedAt,
+  })
+    .from(profileMembers)
+    .innerJoin(users, eq(users.id, profileMembers.userId))
+    .where(eq(profileMembers.profileId, profiles.id))
+    .orderBy(profileMembers.sequence);
+
   return db
-    .select({ ...getTableColumns(profiles), clinic: clinicColumns })
+    .select({
+      ...getTableColumns(profiles),
+      clinic: clinicColumns,
+      clinicians: collectJsonArray(clinicians),
+      members: collectJsonArray(members),
+    })
     .from(profiles)
     .innerJoin(clinics, eq(clinics.id, profiles.clinicId));
 }
 
-/** Adds the enabled `clinicians` and the `members`, both in join order, to each profile row. */
-async function attachUsers(db, profileRows) {
-  const profileIds = profileRows.map((profile) => profile.id);
-  const [clinicianRows, memberRows] = await Promise.all([
-    db
-      .select({ profileId: profileClinicians.profileId, user: clinicianColumns })
-      .from(profileClinicians)
-      .innerJoin(users, eq(users.id, profileClinicians.userId))
-      .where(and(inArray(profileClinicians.profileId, profileIds), isNull(users.disabledAt)))
-      .orderBy(profileClinicians.createdAt, users.id),
-    db
-      .select({
-        profileId: profileMembers.profileId,
-        user: {
-          id: users.id,
-          name: users.name,
-          email: users.email,
-          joinedAt: profileMembers.joinedAt,
-        },
-      })
-      .from(profileMembers)
-      .innerJoin(users, eq(users.id, profileMembers.userId))
-      .where(inArray(profileMembers.profileId, profileIds))
-      .orderBy(profileMembers.sequence),
-  ]);
-
-  return profileRows.map((profile) => ({
-    ...profile,
-    clinicians: filterUsers(clinicianRows, profile.id),
-    members: filterUsers(memberRows, profile.id),
-  }));
+function serializeMember(member, viewer) {
+  return {
+    ...member,
+    email: viewer.role === 'clinician' ? member.email : null,
+    joinedAt: new Date(member.joinedAt),
+  };
 }
 
-function filterUsers(rows, profileId) {
-  return rows.filter((row) => row.profileId === profileId).map((row) => row.user);
-}
-
-function serializeSummary(profile) {
+function serializeProfile(profile, viewer) {
+  // An archived profile stays in its family's list only so that the app can say why it is closed.
+  const isClosed = profile.status === 'archived' && viewer.role === 'family';
   return {
     id: profile.id,
     clinicId: profile.clinicId,
@@ -60,25 +56,21 @@ function serializeSummary(profile) {
     activatedDate: profile.activatedDate,
     clinic: profile.clinic,
     clinicians: profile.clinicians,
+    safetyNote: isClosed ? null : profile.safetyNote,
+    members: isClosed ? [] : profile.members.map((member) => serializeMember(member, viewer)),
   };
 }
 
-/** Returns the profile as `viewer` may see it: only clinicians get members' email addresses. */
+/** Returns the profile as the user `viewer` may see it. */
 export async function getProfile(db, profileId, viewer) {
-  const rows = await selectProfiles(db).where(eq(profiles.id, profileId));
-  const [profile] = await attachUsers(db, rows);
-  const canSeeEmail = viewer.role === 'clinician';
-  return {
-    ...serializeSummary(profile),
-    safetyNote: profile.safetyNote,
-    members: profile.members.map((member) => (canSeeEmail ? member : { ...member, email: null })),
-  };
+  const [profile] = await selectProfiles(db).where(eq(profiles.id, profileId));
+  return serializeProfile(profile, viewer);
 }
 
-export async function listMemberProfiles(db, userId) {
+export async function listMemberProfiles(db, user) {
   const rows = await selectProfiles(db)
     .innerJoin(profileMembers, eq(profileMembers.profileId, profiles.id))
-    .where(eq(profileMembers.userId, userId))
+    .where(eq(profileMembers.userId, user.id))
     .orderBy(profileMembers.sequence);
-  return (await attachUsers(db, rows)).map(serializeSummary);
+  return rows.map((profile) => serializeProfile(profile, user));
 }

@@ -13,21 +13,6 @@ import { ageBandEnum, profileStatusEnum, subjectTypeEnum } from '../db/schema/in
 export const subjectTypeSchema = z.enum(subjectTypeEnum.enumValues);
 const ageBandSchema = z.enum(ageBandEnum.enumValues);
 
-const summaryFields = {
-  id: idSchema,
-  clinicId: idSchema,
-  displayName: z.string(),
-  subjectType: subjectTypeSchema.nullable(),
-  ageBand: ageBandSchema,
-  status: z.enum(profileStatusEnum.enumValues),
-  ownerUserId: idSchema.nullable(),
-  clinicianIds: z.array(idSchema),
-  timeZone: z.string(),
-  activatedDate: dateSchema.nullable(),
-  clinic: clinicSchema,
-  clinicians: z.array(clinicianSchema),
-};
-
 const memberSchema = z
   .object({
     id: idSchema,
@@ -37,10 +22,23 @@ const memberSchema = z
   })
   .openapi('Member');
 
-export const profileSummarySchema = z.object(summaryFields).openapi('ProfileSummary');
-
 export const profileSchema = z
-  .object({ ...summaryFields, safetyNote: z.string().nullable(), members: z.array(memberSchema) })
+  .object({
+    id: idSchema,
+    clinicId: idSchema,
+    displayName: z.string(),
+    subjectType: subjectTypeSchema.nullable(),
+    ageBand: ageBandSchema,
+    status: z.enum(profileStatusEnum.enumValues),
+    ownerUserId: idSchema.nullable(),
+    clinicianIds: z.array(idSchema),
+    timeZone: z.string(),
+    activatedDate: dateSchema.nullable(),
+    clinic: clinicSchema,
+    clinicians: z.array(clinicianSchema),
+    safetyNote: z.string().nullable(),
+    members: z.array(memberSchema),
+  })
   .openapi('Profile');
 
 export const profileInputSchema = z

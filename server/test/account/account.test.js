@@ -33,12 +33,15 @@ describe('GET /me', () => {
     ]);
   });
 
-  it.each(['safetyNote', 'members'])('omits %s from profiles', async (field) => {
-    const { family } = await createActiveProfile(server, { safetyNote: 'No nuts' });
+  it.each([
+    ['active', { safetyNote: 'No nuts', members: [{ email: null }] }],
+    ['archived', { safetyNote: null, members: [] }],
+  ])('returns an %s profile with %j', async (status, expected) => {
+    const { family } = await createActiveProfile(server, { status, safetyNote: 'No nuts' });
 
     const response = await family.get('/me');
 
-    expect(response.body.profiles[0]).not.toHaveProperty(field);
+    expect(response.body.profiles).toMatchObject([expected]);
   });
 
   it("returns a clinician's clinic and no profiles", async () => {
