@@ -1,0 +1,5 @@
+export const consoleMailer = {
+  async sendMail({ to, subject, text }) {
+    console.log(`\nMail to ${to}: ${subject}\n${text}`);
+  },
+};
