@@ -61,13 +61,14 @@ export function createApp(options) {
   if (corsOrigin) {
     app.use(cors({ origin: corsOrigin }));
   }
-  app.use(requireKnownRoute, limitBodySize);
+  app.use(requireKnownRoute);
 
+  app.use('/auth/*', limitBodySize);
   app.route('/', createHealthRoutes(dependencies));
   app.route('/', createAuthRoutes(dependencies));
 
-  // Every route mounted below requires a session.
-  app.use(createSessionMiddleware({ db, clock }));
+  // Every route mounted below requires a session, which is checked before its body is read.
+  app.use(createSessionMiddleware({ db, clock }), limitBodySize);
   app.route('/', createAccountRoutes(dependencies));
   app.route('/', createSessionRoutes(dependencies));
   app.route('/', createProfileRoutes(dependencies));

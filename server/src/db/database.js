@@ -6,6 +6,7 @@ import { ConfigError } from '../config.js';
 
 const MAX_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /**
@@ -35,6 +36,7 @@ export function createDatabase({ databaseUrl, logger }) {
     max: MAX_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   handleConnectionErrors(pool, logger);
   return drizzle({ client: pool });

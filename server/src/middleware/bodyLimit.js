@@ -3,30 +3,35 @@ import { ApiError } from '../common/apiError.js';
 import { MAX_JSON_BODY_BYTES, MAX_PHOTO_BYTES } from '../common/limits.js';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
-const METHODS_WITH_BODY = new Set(['POST', 'PUT', 'PATCH']);
+const JSON_LIMIT = {
+  maxSize: MAX_JSON_BODY_BYTES,
+  message: `body: exceeds ${MAX_JSON_BODY_BYTES} bytes`,
+};
+const PHOTO_LIMIT = {
+  maxSize: MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES,
+  message: `file: exceeds ${MAX_PHOTO_BYTES} bytes`,
+};
 
-function createBodyLimit(maxSize, message) {
-  return bodyLimit({
-    maxSize,
-    onError: () => {
-      throw new ApiError(413, 'payload_too_large', message);
-    },
-  });
-}
-
-const limitJsonBody = createBodyLimit(
-  MAX_JSON_BODY_BYTES,
-  `body: exceeds ${MAX_JSON_BODY_BYTES} bytes`,
-);
-const limitPhotoBody = createBodyLimit(
-  MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES,
-  `file: exceeds ${MAX_PHOTO_BYTES} bytes`,
-);
-
+/**
+ * Hono's bodyLimit opens the body stream, after which the server cannot discard a refused body and
+ * drops the connection. So it handles only chunked bodies, whose size is not declared.
+ */
 export function limitBodySize(context, next) {
-  if (!METHODS_WITH_BODY.has(context.req.method)) {
-    return next();
+  const { maxSize, message } = context.req.path.startsWith('/photos/') ? PHOTO_LIMIT : JSON_LIMIT;
+
+  function rejectBody(headers) {
+    throw new ApiError(413, 'payload_too_large', message, { headers });
   }
-  const isPhotoUpload = context.req.path.startsWith('/photos/');
-  return isPhotoUpload ? limitPhotoBody(context, next) : limitJsonBody(context, next);
+
+  if (context.req.header('Transfer-Encoding')) {
+    const limitChunkedBody = bodyLimit({
+      maxSize,
+      onError: () => rejectBody({ Connection: 'close' }),
+    });
+    return limitChunkedBody(context, next);
+  }
+  if (Number(context.req.header('Content-Length')) > maxSize) {
+    rejectBody();
+  }
+  return next();
 }

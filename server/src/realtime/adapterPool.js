@@ -24,7 +24,12 @@ export function createAdapterPool({ pool, logger, onListening }) {
     client.once('end', () => {
       listenClient = null;
     });
-    await client.connect();
+    try {
+      await client.connect();
+    } catch (error) {
+      logger.warn({ error }, 'LISTEN connection failed'); // The adapter retries silently.
+      throw error;
+    }
     return client;
   }
 
@@ -41,7 +46,11 @@ export function createAdapterPool({ pool, logger, onListening }) {
   /** Waits for unsent events, because Socket.IO's `emit` returns no promise. */
   async function close() {
     isClosed = true;
-    await Promise.allSettled([...pendingQueries, listenClient?.end()]);
+    await listenClient?.end();
+    // A large event takes two queries: the insert of its payload, then NOTIFY.
+    while (pendingQueries.size > 0) {
+      await Promise.allSettled(pendingQueries);
+    }
   }
 
   return { connect, query, close };

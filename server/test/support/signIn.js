@@ -9,3 +9,8 @@ export async function requestSignInCode(server, email) {
 export function verifySignIn(server, credentials) {
   return createApiClient(server).post('/auth/verify', credentials);
 }
+
+export async function getSessionId(client) {
+  const { body } = await client.get('/sessions');
+  return body.items.find((session) => session.isCurrent).id;
+}

@@ -1,0 +1,68 @@
+import { EventEmitter, once } from 'node:events';
+import { describe, expect, it } from 'vitest';
+import { createApiClient } from './support/apiClient.js';
+import { createFamilyClient } from './support/factories.js';
+import { startProcess } from './support/processes.js';
+import { startSmtpServer } from './support/smtpServer.js';
+import { connectSocket, waitForEvent } from './support/sockets.js';
+import { useTestServer } from './support/testServer.js';
+
+const server = useTestServer();
+
+function startEntryPoint({ smtpUrl }, overrides) {
+  return startProcess('src/index.js', {
+    DATABASE_URL: server.databaseUrl,
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: 'no-reply@example.org',
+    PUBLIC_URL: 'https://sideplate.example.org',
+    LOG_LEVEL: 'info',
+    ...overrides,
+  });
+}
+
+async function waitUntilListening(serverProcess) {
+  const [, port] = await serverProcess.waitForOutput(/"port":(\d+),/);
+  return { url: `http://127.0.0.1:${port}` };
+}
+
+describe('src/index.js', () => {
+  it('answers /health', async () => {
+    const instance = await waitUntilListening(startEntryPoint(await startSmtpServer()));
+
+    const response = await createApiClient(instance).get('/health');
+
+    expect(response.body).toEqual({ status: 'ok' });
+  });
+
+  it('finishes a request in flight before it exits on SIGTERM', async () => {
+    const smtpEvents = new EventEmitter();
+    const smtpServer = await startSmtpServer({
+      onConnect: (_, sendGreeting) => smtpEvents.emit('connect', sendGreeting),
+    });
+    const serverProcess = startEntryPoint(smtpServer);
+    const instance = await waitUntilListening(serverProcess);
+    const socket = await connectSocket(instance, await createFamilyClient(server));
+    const response = createApiClient(instance).post('/auth/request', { email: 'a@example.org' });
+    const [sendGreeting] = await once(smtpEvents, 'connect');
+
+    serverProcess.sendSignal('SIGTERM');
+    await waitForEvent(socket, 'disconnect');
+    sendGreeting();
+
+    expect((await response).status).toBe(202);
+    expect((await serverProcess.waitForExit()).exitCode).toBe(0);
+  });
+
+  it.each([
+    ['MAIL_FROM', () => ''],
+    ['DATABASE_URL', () => server.databaseUrl.replace(server.databaseName, '$&_missing')],
+    ['PORT', () => new URL(server.url).port],
+  ])('exits with one line that names an unusable %s', async (variable, getValue) => {
+    const serverProcess = startEntryPoint(await startSmtpServer(), { [variable]: getValue() });
+
+    const { exitCode, output } = await serverProcess.waitForExit();
+
+    expect(exitCode).toBe(1);
+    expect(output.trim().split('\n')).toEqual([expect.stringContaining(variable)]);
+  });
+});
