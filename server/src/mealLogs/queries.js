@@ -29,7 +29,7 @@ export function collectMealFoods(extraFields) {
   );
 }
 
-function selectMealLogs(db) {
+export function selectMealLogs(db) {
   return db
     .select({
       id: mealLogs.id,

@@ -1,5 +1,6 @@
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { mealFoods, mealLogs, tombstones } from '../db/schema/index.js';
+import { selectMealLogs } from './queries.js';
 
 /** Inserts a meal with its foods in one statement, which is atomic without a transaction. */
 function prepareInsert(db) {
@@ -37,18 +38,17 @@ function prepareInsert(db) {
 }
 
 function prepareTombstoneUpdate(db) {
-  return db
-    .update(mealLogs)
-    .set({ deletedAt: tombstones.deletedAt })
-    .from(tombstones)
-    .where(
-      and(
-        eq(mealLogs.id, sql.placeholder('id')),
-        eq(tombstones.entryId, mealLogs.id),
-        eq(tombstones.userId, mealLogs.createdBy),
+  const hasId = eq(mealLogs.id, sql.placeholder('id'));
+  const deletedMeal = db.$with('deleted_meal').as(
+    db
+      .update(mealLogs)
+      .set({ deletedAt: tombstones.deletedAt })
+      .from(tombstones)
+      .where(
+        and(hasId, eq(tombstones.entryId, mealLogs.id), eq(tombstones.userId, mealLogs.createdBy)),
       ),
-    )
-    .prepare('apply_meal_log_tombstone');
+  );
+  return selectMealLogs(db.with(deletedMeal)).where(hasId).prepare('apply_meal_log_tombstone');
 }
 
 export function createWriteStatements(db) {
@@ -95,9 +95,10 @@ export function createWriteStatements(db) {
       });
     },
 
-    /** Marks the meal as deleted if its author has a tombstone for `id`. */
+    /** Marks the meal as deleted if its author has a tombstone for `id`, and returns the meal. */
     async applyTombstone(id) {
-      await tombstoneUpdate.execute({ id });
+      const [mealLog] = await tombstoneUpdate.execute({ id });
+      return mealLog;
     },
   };
 }

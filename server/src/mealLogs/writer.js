@@ -1,25 +1,9 @@
-import { and, eq } from 'drizzle-orm';
-import { ApiError } from '../common/apiError.js';
-import { photos } from '../db/schema/index.js';
 import { requireOwnEntry } from '../entries/authorship.js';
 import { isEdit } from '../entries/edits.js';
 import { insertTombstone } from '../entries/tombstones.js';
+import { requireOwnPhoto } from '../photos/photoAccess.js';
 import { createFoodResolver } from './foodResolver.js';
 import { createWriteStatements } from './writeStatements.js';
-
-async function requireOwnPhoto(db, { user, profileId, photoId }) {
-  const photoCount = await db.$count(
-    photos,
-    and(eq(photos.id, photoId), eq(photos.profileId, profileId), eq(photos.createdBy, user.id)),
-  );
-  if (photoCount === 0) {
-    throw new ApiError(
-      422,
-      'unknown_photo',
-      `photoId ${photoId} is not the caller's upload for the profile`,
-    );
-  }
-}
 
 /**
  * A first write and a delete of one id can overlap. Each commits its own row, the meal or the
@@ -32,7 +16,7 @@ export function createMealLogWriter({ db, clock, queries }) {
   async function resolveContent(user, request) {
     const { profileId, date, mealType, calmness, note = null, photoId = null } = request;
     if (photoId) {
-      await requireOwnPhoto(db, { user, profileId, photoId });
+      await requireOwnPhoto(db, { photoId, profileId, userId: user.id });
     }
     return {
       values: { date, mealType, calmness, note, photoId, recordedAt: new Date(request.recordedAt) },
@@ -65,8 +49,8 @@ export function createMealLogWriter({ db, clock, queries }) {
     /** Creates the meal, edits it or ignores a repeat. Returns `{ mealLog, isCreated }`. */
     async saveMealLog(user, request) {
       const { isCreated } = await writeMealLog(user, request);
-      await statements.applyTombstone(request.id);
-      return { mealLog: await queries.findMealLog(request.id), isCreated };
+      const mealLog = await statements.applyTombstone(request.id);
+      return { mealLog, isCreated };
     },
 
     async deleteMealLog(user, id) {

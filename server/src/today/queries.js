@@ -16,6 +16,11 @@ const MAX_RECENT_FOODS = 12;
 // Bounds the scan for a profile that has fewer than MAX_RECENT_FOODS foods.
 const MAX_RECENT_MEALS = 30;
 
+/** With a bound limit, PostgreSQL overestimates the generic plan and replans every execution. */
+function inlineLimit(rowCount) {
+  return sql`${rowCount}`.inlineParams();
+}
+
 /** For each practice step of the enclosing query's plan: its best result on its last done date. */
 function collectLastPracticeResults(db) {
   const lastResult = db
@@ -31,7 +36,7 @@ function collectLastPracticeResults(db) {
       ),
     )
     .orderBy(desc(completions.date), sql`${completions.levelReached} desc nulls last`)
-    .limit(1)
+    .limit(inlineLimit(1))
     .as('last_result');
 
   return collectJsonArray(
@@ -56,7 +61,7 @@ function collectRecentFoods(db) {
     .from(mealLogs)
     .where(isProfileMeal)
     .orderBy(...newestMealFirst)
-    .limit(MAX_RECENT_MEALS)
+    .limit(inlineLimit(MAX_RECENT_MEALS))
     .as('recent_meals');
 
   return collectJsonArray(
@@ -66,7 +71,7 @@ function collectRecentFoods(db) {
       .innerJoin(foods, eq(foods.id, mealFoods.foodId))
       .groupBy(foods.id)
       .orderBy(sql`min(array[${recentMeals.rank}, ${mealFoods.order}])`)
-      .limit(MAX_RECENT_FOODS),
+      .limit(inlineLimit(MAX_RECENT_FOODS)),
   );
 }
 
@@ -80,7 +85,7 @@ function collectLastMeals(db) {
     .from(mealLogs)
     .where(and(isProfileMeal, eq(mealLogs.mealType, sql`meal_types.value`)))
     .orderBy(...newestMealFirst)
-    .limit(1)
+    .limit(inlineLimit(1))
     .as('last_meal');
 
   return collectJsonArray(
@@ -91,37 +96,38 @@ function collectLastMeals(db) {
   );
 }
 
-export function createTodayQueries(db) {
-  const selectPlan = db
-    .select({ plan: planSelection, lastPracticeResults: collectLastPracticeResults(db) })
+/**
+ * Returns a function that reads, in one statement, the plan in effect on `date` and the shortcuts
+ * of the logging forms: `{ plan, lastPracticeResults, recentFoods, lastMeals }`.
+ */
+export function createPlanAndSuggestionsQuery(db) {
+  const planIdInEffect = db
+    .select({ id: plans.id })
     .from(plans)
     .where(
       and(
-        eq(plans.profileId, sql.placeholder('profileId')),
+        eq(plans.profileId, profiles.id),
         lte(plans.effectiveDate, sql.placeholder('maxEffectiveDate')),
       ),
     )
     .orderBy(desc(plans.version))
-    .limit(1)
-    .prepare('select_today_plan');
-  const selectSuggestions = db
-    .select({ recentFoods: collectRecentFoods(db), lastMeals: collectLastMeals(db) })
+    .limit(inlineLimit(1));
+  const statement = db
+    .select({
+      plan: planSelection,
+      lastPracticeResults: collectLastPracticeResults(db),
+      recentFoods: collectRecentFoods(db),
+      lastMeals: collectLastMeals(db),
+    })
     .from(profiles)
+    .leftJoin(plans, eq(plans.id, planIdInEffect))
     .where(eq(profiles.id, sql.placeholder('profileId')))
-    .prepare('select_meal_suggestions');
+    .prepare('select_plan_and_suggestions');
 
-  return {
-    /** Returns `{ plan, lastPracticeResults }` for the version in effect on `date`. */
-    async getPlanForDate({ profileId, date, isPastDate }) {
-      const maxEffectiveDate = isPastDate ? date : 'infinity';
-      const [row] = await selectPlan.execute({ profileId, date, maxEffectiveDate });
-      return row ?? { plan: null, lastPracticeResults: [] };
-    },
-
-    /** Returns `{ recentFoods, lastMeals }`, which the meal form offers as shortcuts. */
-    async getMealSuggestions(profileId) {
-      const [suggestions] = await selectSuggestions.execute({ profileId });
-      return suggestions;
-    },
+  return async function getPlanAndSuggestions({ profileId, date, isPastDate }) {
+    // After a time zone change, the active plan's effectiveDate can be later than today.
+    const maxEffectiveDate = isPastDate ? date : 'infinity';
+    const [row] = await statement.execute({ profileId, date, maxEffectiveDate });
+    return row;
   };
 }

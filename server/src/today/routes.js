@@ -4,7 +4,7 @@ import { describeJsonResponse, describeProfileErrors } from '../common/openApi.j
 import { createCompletionQueries } from '../completions/queries.js';
 import { createDiaryQueries } from '../diary/queries.js';
 import { createMealLogQueries } from '../mealLogs/queries.js';
-import { createTodayQueries } from './queries.js';
+import { createPlanAndSuggestionsQuery } from './queries.js';
 import { todayQuerySchema, todaySchema } from './schemas.js';
 
 const getTodayRoute = createRoute({
@@ -21,7 +21,7 @@ const getTodayRoute = createRoute({
 
 export function createTodayRoutes({ db, clock, requireProfileAccess }) {
   const routes = new OpenAPIHono();
-  const todayQueries = createTodayQueries(db);
+  const getPlanAndSuggestions = createPlanAndSuggestionsQuery(db);
   const completionQueries = createCompletionQueries(db);
   const mealLogQueries = createMealLogQueries(db);
   const diaryQueries = createDiaryQueries(db);
@@ -34,19 +34,13 @@ export function createTodayRoutes({ db, clock, requireProfileAccess }) {
     const date = requestedDate ?? currentDate;
     const range = { profileId, startDate: date, endDate: date };
 
-    const [planFields, suggestions, completions, mealLogs, [diaryEntry = null]] = await Promise.all(
-      [
-        todayQueries.getPlanForDate({ profileId, date, isPastDate: date < currentDate }),
-        todayQueries.getMealSuggestions(profileId),
-        completionQueries.listCompletionsInRange(range),
-        mealLogQueries.listMealLogsInRange(range),
-        diaryQueries.listEntriesInRange({ ...range, authorId: user.id }),
-      ],
-    );
-    return context.json(
-      { date, ...planFields, completions, mealLogs, diaryEntry, ...suggestions },
-      200,
-    );
+    const [planAndSuggestions, completions, mealLogs, [diaryEntry = null]] = await Promise.all([
+      getPlanAndSuggestions({ profileId, date, isPastDate: date < currentDate }),
+      completionQueries.listCompletionsInRange(range),
+      mealLogQueries.listMealLogsInRange(range),
+      diaryQueries.listEntriesInRange({ ...range, authorId: user.id }),
+    ]);
+    return context.json({ date, ...planAndSuggestions, completions, mealLogs, diaryEntry }, 200);
   });
 
   return routes;

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { photos } from '../../src/db/schema/index.js';
 import { addMember, createActiveProfile } from '../support/factories.js';
+import { createPhoto } from '../support/messageFactories.js';
 import {
   buildMealLog,
   createFood,
@@ -12,15 +11,6 @@ import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
-
-async function insertPhoto(family, profile) {
-  const id = randomUUID();
-  const bytes = Buffer.alloc(1);
-  await server.db
-    .insert(photos)
-    .values({ id, profileId: profile.id, createdBy: family.user.id, bytes, thumbnail: bytes });
-  return id;
-}
 
 describe('POST /meal-logs', () => {
   it('returns 201 with the picked and typed foods in request order', async () => {
@@ -172,7 +162,7 @@ describe('the foods of a meal', () => {
 describe('the photo of a meal', () => {
   it("returns the photoUrl of the author's upload", async () => {
     const { profile, family } = await createActiveProfile(server);
-    const photoId = await insertPhoto(family, profile);
+    const { id: photoId } = await createPhoto(family, profile);
 
     const mealLog = await createMealLog(family, profile, { photoId });
 
@@ -182,7 +172,7 @@ describe('the photo of a meal', () => {
   it("returns 422 for a sibling profile's photo", async () => {
     const { profile, family } = await createActiveProfile(server);
     const sibling = await createActiveProfile(server, { family });
-    const photoId = await insertPhoto(family, sibling.profile);
+    const { id: photoId } = await createPhoto(family, sibling.profile);
 
     const response = await family.post('/meal-logs', buildMealLog(profile, { photoId }));
 
@@ -191,7 +181,7 @@ describe('the photo of a meal', () => {
 
   it("returns 422 for another member's photo", async () => {
     const { profile, family } = await createActiveProfile(server);
-    const photoId = await insertPhoto(await addMember(server, profile), profile);
+    const { id: photoId } = await createPhoto(await addMember(server, profile), profile);
 
     const response = await family.post('/meal-logs', buildMealLog(profile, { photoId }));
 
