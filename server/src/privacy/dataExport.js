@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
+import { CSV_EXPORT_OPTIONS } from '../common/csv.js';
 import { getLocalDate } from '../common/dates.js';
 import {
   listOwnCompletions,
@@ -64,19 +65,10 @@ export async function listExportRows(db, { profile, userId }) {
     levelLabel: LEVEL_LABELS[row.level],
     tags: row.tags?.join(', '),
     photo: row.photoId && 'Yes',
-    recordedAt: row.recordedAt.toISOString(),
   }));
 }
 
 export function formatExportCsv(user, rows) {
   const accountRow = { type: 'Account', title: user.name, text: user.email, id: user.id };
-  return stringify([accountRow, ...rows], {
-    header: true,
-    columns: COLUMN_HEADERS,
-    // Excel reads a file as UTF-8 only when it starts with a byte order mark.
-    bom: true,
-    escape_formulas: true,
-    // A spreadsheet that splits on semicolons or tabs could start a formula inside unquoted text.
-    quoted_string: true,
-  });
+  return stringify([accountRow, ...rows], { ...CSV_EXPORT_OPTIONS, columns: COLUMN_HEADERS });
 }

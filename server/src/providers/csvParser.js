@@ -30,6 +30,7 @@ const phoneSchema = z
 
 const websiteSchema = createTextSchema(MAX_WEBSITE_LENGTH)
   .overwrite((text) => (/^[a-z]+:/i.test(text) ? text : `https://${text}`))
+  .refine((text) => !/^https:\/\/[^/]*@/i.test(text), 'must be a web address, not an email address')
   .pipe(
     z.url({
       protocol: /^https$/,
