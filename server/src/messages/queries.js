@@ -1,7 +1,8 @@
 import { and, desc, eq, getTableColumns, gt, isNull, lt, lte, ne } from 'drizzle-orm';
 import { buildPage } from '../common/pagination.js';
-import { messageReadPositions, messages, profiles, users } from '../db/schema/index.js';
+import { messageReadPositions, messages, users } from '../db/schema/index.js';
 import { getPhotoUrl } from '../photos/photoUrl.js';
+import { lockProfile, lockWritableProfile } from '../profiles/locks.js';
 
 /** Requires a left join of `users` on the sender. */
 export const messageColumns = {
@@ -48,21 +49,12 @@ export async function listMessages(db, { profile, cursor, limit }) {
 }
 
 /**
- * Serializes the writes to a thread, so that its messages commit in `sequence` order. Otherwise a
- * reader could page or read past a message that has a sequence but is not committed yet.
+ * Resolves to false when a message with `values.id` already exists. The profile lock makes a
+ * thread's messages commit in `sequence` order, so no cursor or read position can skip one.
  */
-async function lockThread(transaction, profileId) {
-  await transaction
-    .select({ id: profiles.id })
-    .from(profiles)
-    .where(eq(profiles.id, profileId))
-    .for('no key update');
-}
-
-/** Resolves to false when a message with `values.id` already exists. */
 export function insertMessage(db, values) {
   return db.transaction(async (transaction) => {
-    await lockThread(transaction, values.profileId);
+    await lockWritableProfile(transaction, values.profileId);
     const { rowCount } = await transaction
       .insert(messages)
       .values(values)
@@ -104,7 +96,7 @@ export async function getLastReadSequence(db, { userId, profileId }) {
  */
 export function advanceReadPosition(db, { user, profile, lastReadSequence, readAt }) {
   return db.transaction(async (transaction) => {
-    await lockThread(transaction, profile.id);
+    await lockProfile(transaction, profile.id);
     const { rowCount } = await transaction
       .insert(messageReadPositions)
       .values({ userId: user.id, profileId: profile.id, lastReadSequence })
