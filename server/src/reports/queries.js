@@ -32,6 +32,7 @@ export function listFoodCategories(db, { profileId, endDate }) {
       foodId: foods.id,
       name: foods.name,
       category: planFoods.category,
+      version: plans.version,
       date: plans.effectiveDate,
     })
     .from(plans)

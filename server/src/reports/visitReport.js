@@ -36,9 +36,15 @@ function summarizeFood({ offers, ...food }) {
   };
 }
 
-/** A food became safe in the version after the last one that lists it as explore or chain. */
-function listNewSafeFoods(foodCategories, startDate) {
-  return listGroups(foodCategories, 'foodId').flatMap((versions) => {
+/**
+ * A food became safe in the version after the last one that lists it as explore or chain. A version
+ * that was replaced on its own effectiveDate is a correction, and is ignored.
+ */
+function listNewSafeFoods({ foodCategories, planVersions, startDate }) {
+  const categoriesInEffect = foodCategories.filter(
+    ({ version, date }) => findPlanInEffect(planVersions, date)?.version === version,
+  );
+  return listGroups(categoriesInEffect, 'foodId').flatMap((versions) => {
     const lastExploredIndex = versions.findLastIndex(({ category }) => category !== 'safe');
     if (lastExploredIndex === -1 || lastExploredIndex === versions.length - 1) {
       return [];
@@ -80,6 +86,6 @@ export function buildVisitReport({
       authors: listGroups(diary.entries, 'createdBy').map(summarizeAuthor),
     },
     foods: foods.map(summarizeFood),
-    newSafeFoods: listNewSafeFoods(foodCategories, startDate),
+    newSafeFoods: listNewSafeFoods({ foodCategories, planVersions, startDate }),
   };
 }
