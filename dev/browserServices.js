@@ -10,6 +10,7 @@ import { browserSecureStore } from './standIns/secureStore';
 export function createBrowserServices({ apiUrl }) {
   return {
     apiUrl,
+    deviceName: 'Browser preview',
     httpAdapter: 'xhr',
     createSocket,
     network: browserNetworkMonitor,

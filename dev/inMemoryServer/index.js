@@ -1,6 +1,7 @@
 import { hasProfileAccess } from './access';
 import { findSessionUser } from './accounts';
 import { createDatabase } from './database';
+import { toErrorResponse } from './errors';
 import { createRouter } from './router';
 import { socketHandlers } from './routes';
 
@@ -23,8 +24,14 @@ export function createInMemoryServer() {
     }
   }
 
-  function handleSocketEvent({ token, eventName, body }) {
-    return socketHandlers[eventName]({ db, user: findSessionUser(db, token), body, publishEvent });
+  async function handleSocketEvent({ token, eventName, body }) {
+    const user = findSessionUser(db, token);
+    try {
+      return await socketHandlers[eventName]({ db, user, body, publishEvent });
+    } catch (error) {
+      const response = toErrorResponse(error);
+      return { error: { status: response.status, ...response.body.error } };
+    }
   }
 
   return {

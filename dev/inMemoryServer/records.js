@@ -24,12 +24,10 @@ export function upsertRecord({ db, user, publishEvent }, { table, storedRecord, 
 }
 
 export function deleteRecord({ db, user, params, publishEvent }, table) {
-  if (db.deletedRecordIds.has(params.id)) {
-    return { status: 204 };
-  }
   const record = table.find(({ id }) => id === params.id);
   if (!record) {
-    throw new ApiError(404, 'not_found');
+    db.deletedRecordIds.add(params.id);
+    return { status: 204 };
   }
   requireProfileAccess(db, user, record.profileId);
   if (record.createdBy !== user.id) {

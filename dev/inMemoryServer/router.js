@@ -1,5 +1,5 @@
 import { findSessionUser } from './accounts';
-import { ApiError } from './errors';
+import { ApiError, toErrorResponse } from './errors';
 import { PUBLIC_ROUTES, routes } from './routes';
 
 function matchRoute(routeNames, { method, path }) {
@@ -15,13 +15,6 @@ function matchRoute(routeNames, { method, path }) {
     }
   }
   return { route: requestLine, params: {} };
-}
-
-function toErrorResponse(error) {
-  if (!(error instanceof ApiError)) {
-    throw error;
-  }
-  return { status: error.status, body: { error: { code: error.code, message: error.message } } };
 }
 
 export function createRouter({ db, publishEvent }) {

@@ -3,10 +3,7 @@
 
 /**
  * @param {ApiClient} client
- * @returns {Promise<{
- *   user: components['schemas']['User'],
- *   profiles: components['schemas']['Profile'][],
- * }>}
+ * @returns {Promise<components['schemas']['Account']>}
  */
 export async function getMe(client) {
   const response = await client.get('/me');

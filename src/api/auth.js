@@ -5,7 +5,7 @@
  * Emails a one-time sign-in link and code.
  *
  * @param {ApiClient} client
- * @param {{ email: string }} params
+ * @param {components['schemas']['SignInRequest']} params
  */
 export async function requestSignInCode(client, { email }) {
   await client.post('/auth/request', { email });
@@ -13,8 +13,8 @@ export async function requestSignInCode(client, { email }) {
 
 /**
  * @param {ApiClient} client
- * @param {{ email: string, code: string } | { email: string, password: string }} credentials
- * @returns {Promise<{ token: string, user: components['schemas']['User'] }>}
+ * @param {components['schemas']['Credentials']} credentials
+ * @returns {Promise<components['schemas']['SignInResult']>}
  */
 export async function verifyCredentials(client, credentials) {
   const response = await client.post('/auth/verify', credentials);

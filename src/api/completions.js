@@ -5,7 +5,7 @@
  * Creates the completion, or edits it when `recordedAt` is newer than the stored row's.
  *
  * @param {ApiClient} client
- * @param {components['schemas']['CompletionInput']} completion
+ * @param {components['schemas']['CompletionRequest']} completion
  * @returns {Promise<components['schemas']['Completion']>}
  */
 export async function saveCompletion(client, completion) {

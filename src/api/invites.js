@@ -3,11 +3,7 @@
 
 /**
  * @param {ApiClient} client
- * @param {object} redemption
- * @param {string} redemption.code
- * @param {'self' | 'dependent'} redemption.subjectType
- * @param {string} redemption.timeZone IANA time zone name.
- * @param {boolean} [redemption.isSubjectTypeConfirmed]
+ * @param {components['schemas']['Redemption']} redemption
  * @returns {Promise<components['schemas']['Profile']>}
  */
 export async function redeemInvite(client, redemption) {

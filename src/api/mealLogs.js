@@ -3,7 +3,7 @@
 
 /**
  * @param {ApiClient} client
- * @param {components['schemas']['MealLogInput']} mealLog
+ * @param {components['schemas']['MealLogRequest']} mealLog
  * @returns {Promise<components['schemas']['MealLog']>}
  */
 export async function createMealLog(client, mealLog) {
@@ -13,7 +13,7 @@ export async function createMealLog(client, mealLog) {
 
 /**
  * @param {ApiClient} client
- * @param {components['schemas']['MealLogInput']} mealLog
+ * @param {components['schemas']['MealLogRequest']} mealLog
  * @returns {Promise<components['schemas']['MealLog']>}
  */
 export async function updateMealLog(client, mealLog) {

@@ -3,7 +3,7 @@
 
 /**
  * @param {ApiClient} client
- * @param {{ profileId: string } & Partial<components['schemas']['Profile']>} params A family
+ * @param {{ profileId: string } & components['schemas']['ProfileUpdate']} params A family
  *   member may change only `timeZone`.
  * @returns {Promise<components['schemas']['Profile']>}
  */

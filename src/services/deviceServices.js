@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker from '@react-native-community/datetimepicker';
 
 import { deviceCrypto } from './crypto';
+import { getDeviceName } from './deviceName';
 import { createNetworkMonitor } from './network';
 import { deviceSecureStore } from './secureStore';
 import { createSocket } from './socket';
@@ -10,6 +11,7 @@ import { createSocket } from './socket';
 export function createDeviceServices({ apiUrl }) {
   return {
     apiUrl,
+    deviceName: getDeviceName(),
     httpAdapter: 'xhr',
     createSocket,
     network: createNetworkMonitor({ apiUrl }),

@@ -13,6 +13,12 @@ function isNewerThan(record, otherRecord) {
   return Date.parse(record.recordedAt) > Date.parse(otherRecord.recordedAt);
 }
 
+/** The server's order for meals: by `date`, then by `recordedAt`. */
+export function compareNewestFirst(first, second) {
+  const dateDifferenceMs = Date.parse(second.date) - Date.parse(first.date);
+  return dateDifferenceMs || Date.parse(second.recordedAt) - Date.parse(first.recordedAt);
+}
+
 /**
  * Applies the `localWrites` of `recordType` to one profile's `serverRecords`. An edit keeps the
  * row's index, a delete removes the row, and new rows follow in the order they were written.

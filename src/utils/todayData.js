@@ -1,4 +1,4 @@
-import { mergeRecords } from './mergeRecords';
+import { compareNewestFirst, mergeRecords } from './mergeRecords';
 
 function listPracticeResultsBefore(today, date) {
   const dayResults = today.completions
@@ -24,6 +24,18 @@ export function deriveToday(cachedToday, date) {
   };
 }
 
+function mergeLastMeals(lastMeals, localWrites) {
+  const localMeals = mergeRecords([], localWrites, 'mealLog').sort(compareNewestFirst).reverse();
+  const mealsByType = new Map(lastMeals.map((meal) => [meal.mealType, meal]));
+  for (const { mealType, date, foods } of localMeals) {
+    if (date >= (mealsByType.get(mealType)?.date ?? date)) {
+      const offeredFoods = foods.map(({ foodId, name }) => ({ foodId, name }));
+      mealsByType.set(mealType, { mealType, date, foods: offeredFoods });
+    }
+  }
+  return [...mealsByType.values()];
+}
+
 /** Applies one profile's `localWrites` to its GET /today response. */
 export function mergeToday(today, localWrites) {
   // The date filter runs after the merge because an edit can move a meal to another day.
@@ -35,8 +47,9 @@ export function mergeToday(today, localWrites) {
   const diaryEntries = today.diaryEntry ? [today.diaryEntry] : [];
   return {
     ...today,
-    mealLogs: mergeDayRecords(today.mealLogs, 'mealLog'),
+    mealLogs: mergeDayRecords(today.mealLogs, 'mealLog').sort(compareNewestFirst),
     completions: mergeDayRecords(today.completions, 'completion'),
     diaryEntry: mergeDayRecords(diaryEntries, 'diaryEntry')[0] ?? null,
+    lastMeals: mergeLastMeals(today.lastMeals, localWrites),
   };
 }

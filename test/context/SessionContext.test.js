@@ -77,6 +77,15 @@ describe('sign-in', () => {
     expect(profileCounts[0]).toBe(1);
   });
 
+  it("sends the phone's name for the list of signed-in devices", async () => {
+    const server = createTestServer();
+    const { session } = await renderDataHook(useMe, { server });
+
+    await signInByCode({ server, session, email: 'sam@example.org' });
+
+    expect(listRequests(server, 'POST /auth/verify')[0].body.deviceName).toBe('Test phone');
+  });
+
   it('is not new on the next launch', async () => {
     const server = createTestServer();
     const { session, restartApp } = await renderDataHook(useMe, { server });

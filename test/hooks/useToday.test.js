@@ -89,14 +89,14 @@ describe('an unsent entry', () => {
     const { result, saveMeal } = await renderTodayData({ server, user, profile });
     failRequests(server, 'POST /meal-logs', SERVER_ERROR);
     await saveMeal({ note: 'Local' });
-    createMealLog(server, { profile, note: 'Remote' });
+    createMealLog(server, { profile, note: 'Remote', recordedAt: '2026-01-05T09:00:00.000Z' });
 
     await act(() => result.current.today.refetch());
 
     await waitFor(() =>
       expect(result.current.today.data.mealLogs).toMatchObject([
-        { note: 'Remote' },
         { note: 'Local', syncStatus: 'pending' },
+        { note: 'Remote' },
       ]),
     );
   });

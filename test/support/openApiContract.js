@@ -3,8 +3,19 @@ import Ajv from 'ajv/dist/2020';
 
 import openApiDocument from '../../server/openapi.json';
 
+/** A JSON reviver that makes each body, property and array item refuse undocumented fields. */
+function closeSchemas(key, value) {
+  const closeSchema = (schema) => ({ ...schema, unevaluatedProperties: false });
+  if (key === 'properties') {
+    return Object.fromEntries(
+      Object.entries(value).map(([name, schema]) => [name, closeSchema(schema)]),
+    );
+  }
+  return key === 'schema' || key === 'items' ? closeSchema(value) : value;
+}
+
 const validator = addFormats(new Ajv({ strict: false }));
-validator.addSchema(openApiDocument, 'openapi');
+validator.addSchema(JSON.parse(JSON.stringify(openApiDocument), closeSchemas), 'openapi');
 
 function parseRoute(route) {
   const [method, path] = route.split(' ');

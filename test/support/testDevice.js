@@ -5,6 +5,7 @@ import { createHttpAdapter } from '../../dev/inMemoryServer/httpAdapter';
 import { createSocketEmitter } from '../../dev/socketEmitter';
 import { createObservableValue } from '../../src/utils/observableValue';
 import { nodeCrypto } from './nodeCrypto';
+import { TestDateTimePicker } from './TestDateTimePicker';
 
 function createMemorySecureStore() {
   const values = new Map();
@@ -42,6 +43,7 @@ export function createTestDevice(server) {
 
   const services = {
     apiUrl: 'https://api.example.org',
+    deviceName: 'Test phone',
     httpAdapter: createHttpAdapter(server, connectivity.getValue),
     createSocket: ({ token }) =>
       createSocketEmitter({ server, token, reachability: socketReachability }),
@@ -50,6 +52,7 @@ export function createTestDevice(server) {
     storage: { ...AsyncStorage },
     secureStore: createMemorySecureStore(),
     crypto: nodeCrypto,
+    DateTimePicker: TestDateTimePicker,
   };
 
   return {

@@ -10,7 +10,7 @@ function saveCompletion(request) {
     .flatMap((plan) => plan.steps)
     .find(({ id }) => id === body.stepId);
   if (!step) {
-    throw new ApiError(404, 'not_found');
+    throw new ApiError(422, 'unknown_step');
   }
 
   return upsertRecord(request, {

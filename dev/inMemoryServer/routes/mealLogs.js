@@ -1,3 +1,4 @@
+import { compareNewestFirst } from '../../../src/utils/mergeRecords';
 import { requireProfileAccess } from '../access';
 import { ApiError } from '../errors';
 import { findOrCreateFood } from '../foods';
@@ -9,7 +10,7 @@ function toMealFood(db, profileId, { foodId, freeName, level }) {
     ? db.foods.find((row) => row.id === foodId && row.profileId === profileId)
     : findOrCreateFood(db, profileId, freeName);
   if (!food) {
-    throw new ApiError(404, 'not_found');
+    throw new ApiError(422, 'unknown_food');
   }
   return { foodId: food.id, name: food.name, level };
 }
@@ -33,7 +34,9 @@ function saveMealLog(request) {
 
 function listMealLogs({ db, user, query }) {
   requireProfileAccess(db, user, query.profileId);
-  const mealLogs = db.mealLogs.filter(({ profileId }) => profileId === query.profileId).reverse();
+  const mealLogs = db.mealLogs
+    .filter(({ profileId }) => profileId === query.profileId)
+    .sort(compareNewestFirst);
   return { status: 200, body: getPage(mealLogs, query) };
 }
 

@@ -1,3 +1,4 @@
+import { compareNewestFirst } from '../../../src/utils/mergeRecords';
 import { requireProfileAccess } from '../access';
 
 const MAX_RECENT_FOOD_COUNT = 12;
@@ -10,8 +11,7 @@ function listOfferedFoods(mealLog) {
   return mealLog.foods.map(({ foodId, name }) => ({ foodId, name }));
 }
 
-function getMealSuggestions(mealLogs) {
-  const latestMealLogs = [...mealLogs].reverse();
+function getMealSuggestions(latestMealLogs) {
   const recentFoods = keepFirstByField(latestMealLogs.flatMap(listOfferedFoods), 'foodId');
   return {
     recentFoods: recentFoods.slice(0, MAX_RECENT_FOOD_COUNT),
@@ -35,14 +35,15 @@ function getToday({ db, user, query: { profileId, date } }) {
   requireProfileAccess(db, user, profileId);
   const isProfileRow = (row) => row.profileId === profileId;
   const isDayRow = (row) => isProfileRow(row) && row.date === date;
+  const mealLogs = db.mealLogs.filter(isProfileRow).sort(compareNewestFirst);
 
   const today = {
     date,
     plan: db.plans.find((plan) => isProfileRow(plan) && plan.status === 'active') ?? null,
     completions: db.completions.filter(isDayRow),
-    mealLogs: db.mealLogs.filter(isDayRow),
+    mealLogs: mealLogs.filter(isDayRow),
     diaryEntry: db.diaryEntries.find((row) => isDayRow(row) && row.createdBy === user.id) ?? null,
-    ...getMealSuggestions(db.mealLogs.filter(isProfileRow)),
+    ...getMealSuggestions(mealLogs),
     lastPracticeResults: listLastPracticeResults(db.completions.filter(isProfileRow), date),
   };
   return { status: 200, body: today };

@@ -1,6 +1,5 @@
 import { deleteCompletion, saveCompletion } from '../../api/completions.js';
 import { saveDiaryEntry } from '../../api/diary.js';
-import { getErrorCode } from '../../api/errors.js';
 import { createMealLog, deleteMealLog, updateMealLog } from '../../api/mealLogs.js';
 
 function toMealFoodInput({ foodId, name, level }) {
@@ -46,14 +45,7 @@ async function sendSave(dependencies, item) {
 }
 
 async function sendDelete({ client }, { recordType, record }) {
-  try {
-    await DELETE_REQUESTS[recordType](client, record);
-  } catch (error) {
-    // A record whose create was rejected is already absent from the server.
-    if (getErrorCode(error) !== 'not_found') {
-      throw error;
-    }
-  }
+  await DELETE_REQUESTS[recordType](client, record);
   return record;
 }
 

@@ -1,8 +1,20 @@
 import { classifyFailure, getErrorCode } from '../../api/errors.js';
 import { getBackoffDelayMs } from './backoff.js';
-import { removeSupersededItems, replaceRecordId } from './laterItems.js';
 
 const MAX_FAILURES_WHILE_HEALTHY = 10;
+
+/**
+ * Removes each rejected item whose record was edited or deleted afterwards. No text is lost: the
+ * later item holds the whole record, and the server accepts an edit or delete of an unknown id.
+ */
+async function removeSupersededItems(store) {
+  const items = store.getItems();
+  for (const item of items.filter(({ status }) => status === 'rejected')) {
+    if (items.some(({ id, record }) => id > item.id && record.id === item.record.id)) {
+      await store.removeItem(item.id);
+    }
+  }
+}
 
 /**
  * Sends the pending items of `store` one at a time, in order.
@@ -46,9 +58,6 @@ export function createOutboxSender({
   }
 
   async function acknowledgeItem(item, storedRecord) {
-    if (storedRecord.id !== item.record.id) {
-      await replaceRecordId(store, item, storedRecord.id);
-    }
     await onAcknowledged?.({ ...item, record: storedRecord });
     await store.removeItem(item.id);
   }

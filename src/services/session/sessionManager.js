@@ -66,7 +66,10 @@ export function createSessionManager({ services, queryClient }) {
   }
 
   async function signIn(credentials) {
-    const session = await authApi.verifyCredentials(anonymousClient, credentials);
+    const session = await authApi.verifyCredentials(anonymousClient, {
+      ...credentials,
+      deviceName: services.deviceName,
+    });
     await runTransition(async () => {
       await credentialStore.saveSession(session);
       await credentialStore.removeSignInEmail();
