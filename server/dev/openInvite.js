@@ -4,7 +4,7 @@ import { issueInvite } from '../src/invites/queries.js';
 
 /**
  * Returns `{ code, displayName }` for a profile that can take a member, preferring one that has
- * none yet, and issues a code when that profile has no open one. Returns null without such a profile.
+ * none yet, or null when no profile can. Issues a code unless that profile has an open one.
  */
 export async function ensureOpenInvite(db, now) {
   const isInvited = eq(profiles.status, 'invited');

@@ -2,7 +2,7 @@ import { systemClock } from './common/clock.js';
 import { runEntryPoint, waitForShutdownSignal } from './common/entryPoint.js';
 import { createLogger } from './common/logger.js';
 import { loadConfig } from './config.js';
-import { createDatabase, requireConnection } from './db/database.js';
+import { createDatabase, requireConnection, requireCurrentSchema } from './db/database.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { createPushSender } from './push/pushSender.js';
 import { startServer } from './server.js';
@@ -12,6 +12,7 @@ await runEntryPoint(async () => {
   const logger = createLogger({ level: config.logLevel });
   const db = createDatabase({ databaseUrl: config.databaseUrl, logger });
   await requireConnection(db);
+  await requireCurrentSchema(db);
 
   const server = await startServer({
     db,

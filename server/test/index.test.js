@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { dropLocalDatabase, ensureLocalDatabase } from '../dev/localDatabases.js';
 import { createApiClient } from './support/apiClient.js';
 import { createFamilyClient } from './support/factories.js';
 import { startProcess } from './support/processes.js';
@@ -51,6 +52,17 @@ describe('src/index.js', () => {
 
     expect((await response).status).toBe(202);
     expect((await serverProcess.waitForExit()).exitCode).toBe(0);
+  });
+
+  it('refuses to start on a database with pending migrations', async () => {
+    const databaseName = `${server.databaseName}_empty`;
+    const databaseUrl = await ensureLocalDatabase(databaseName);
+    onTestFinished(() => dropLocalDatabase(databaseName));
+    const serverProcess = startEntryPoint(await startSmtpServer(), { DATABASE_URL: databaseUrl });
+
+    const result = await serverProcess.waitForExit();
+
+    expect(result).toEqual({ exitCode: 1, output: expect.stringContaining('npm run migrate') });
   });
 
   it.each([

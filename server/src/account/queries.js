@@ -25,7 +25,7 @@ export async function updateUser(db, userId, changes) {
   await db.update(users).set(changes).where(eq(users.id, userId));
 }
 
-/** Stores `passwordHash`, deletes every session except `currentSessionId`, and returns their ids. */
+/** Also deletes every session except `currentSessionId`, and returns their ids. */
 export function replacePassword(db, { userId, passwordHash, currentSessionId }) {
   return db.transaction(async (transaction) => {
     await updateUser(transaction, userId, { passwordHash });

@@ -1,5 +1,8 @@
 import { z } from '@hono/zod-openapi';
 
+const GENERAL_ERROR_CODES =
+  'payload_too_large (413), unsupported_media_type (415), internal_error (500)';
+
 const errorSchema = z
   .object({ error: z.object({ code: z.string(), message: z.string() }) })
   .openapi('Error');
@@ -13,10 +16,10 @@ export function describeJsonResponse(schema, description) {
   return { description, content: { 'application/json': { schema } } };
 }
 
-/** Describes exactly the given error responses, e.g. `{ 404: 'not_found' }`. */
+/** Describes the error responses of a route without a session, e.g. `{ 404: 'not_found' }`. */
 export function describePublicErrors(codesByStatus) {
   return Object.fromEntries(
-    Object.entries(codesByStatus).map(([status, codes]) => [
+    Object.entries({ ...codesByStatus, default: GENERAL_ERROR_CODES }).map(([status, codes]) => [
       status,
       describeJsonResponse(errorSchema, codes),
     ]),

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -7,6 +8,7 @@ import { ConfigError } from '../config.js';
 const MAX_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
+const UNDEFINED_TABLE_CODE = '42P01';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /**
@@ -55,4 +57,24 @@ export async function requireConnection(db) {
 
 export async function migrateDatabase(db) {
   await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+}
+
+async function countAppliedMigrations(db) {
+  try {
+    const { rowCount } = await db.$client.query('select 1 from drizzle.__drizzle_migrations');
+    return rowCount;
+  } catch (error) {
+    if (error.code === UNDEFINED_TABLE_CODE) {
+      return 0;
+    }
+    throw error;
+  }
+}
+
+/** Throws a ConfigError when a migration is pending. */
+export async function requireCurrentSchema(db) {
+  const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
+  if ((await countAppliedMigrations(db)) < migrations.length) {
+    throw new ConfigError('The database has pending migrations. Run "npm run migrate".');
+  }
 }

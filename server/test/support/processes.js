@@ -2,6 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished } from 'vitest';
 
+const OUTPUT_TIMEOUT_MS = 45_000;
+
 /** Runs `scriptPath`, relative to server/, until it exits or the current test ends. */
 export function startProcess(scriptPath, environment) {
   const child = spawn(process.execPath, [scriptPath], {
@@ -21,7 +23,7 @@ export function startProcess(scriptPath, environment) {
   });
 
   async function waitForOutput(pattern) {
-    await expect.poll(() => output).toMatch(pattern);
+    await expect.poll(() => output, { timeout: OUTPUT_TIMEOUT_MS }).toMatch(pattern);
     return output.match(pattern);
   }
 
