@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import { createDiaryEntries } from '../support/diaryFactories.js';
 import { addClinician, addMember, createInvitedProfile } from '../support/factories.js';
 import { markMessageRead, sendMessage } from '../support/messageFactories.js';
-import { archiveProfile } from '../support/profileChanges.js';
 import { completeStep, createPatient, logLevels } from '../support/progressFactories.js';
 import { buildPlanFood, publishPlan } from '../support/recordFactories.js';
 import { useTestServer } from '../support/testServer.js';
@@ -41,7 +41,7 @@ describe('GET /caseload reviewReasons', () => {
 
   it('is empty for an archived profile', async () => {
     const patient = await createPatient(server);
-    await archiveProfile(server, patient.profile);
+    await archiveProfile(server.db, patient.profile.id);
 
     expect(await listReasons(patient, { status: 'archived' })).toEqual([]);
   });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { assignProfiles } from '../../src/cli/commands/assignments.js';
+import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import { createActiveProfile, createClinic, createClinicianClient } from '../support/factories.js';
-import { archiveProfile } from '../support/profileChanges.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -11,7 +11,7 @@ const server = useTestServer();
 async function createCaseload(colleagueOverrides) {
   const { profile, clinician } = await createActiveProfile(server);
   const archived = await createActiveProfile(server, { clinician });
-  await archiveProfile(server, archived.profile);
+  await archiveProfile(server.db, archived.profile.id);
   const colleague = await createClinicianClient(server, {
     clinicId: profile.clinicId,
     ...colleagueOverrides,

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import { createDiaryEntries, putDiaryEntry } from '../support/diaryFactories.js';
 import { addMember, createFamilyClient, createInvitedProfile } from '../support/factories.js';
 import { listAllPages } from '../support/pages.js';
-import { archiveProfile } from '../support/profileChanges.js';
 import { completeStep, createPatient, logLevels } from '../support/progressFactories.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -128,7 +128,7 @@ describe('GET /history', () => {
   it('starts at the last entry of an archived profile', async () => {
     const patient = await createPatient(server);
     await completeStep(patient, '2026-12-02');
-    await archiveProfile(server, patient.profile);
+    await archiveProfile(server.db, patient.profile.id);
 
     const days = await listDays(patient.clinician, patient.profile);
 

@@ -4,7 +4,6 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { addMember, createActiveProfile, createFamilyClient } from '../support/factories.js';
 import { listMessages, sendMessage } from '../support/messageFactories.js';
 import { listAllPages } from '../support/pages.js';
-import { deleteUser } from '../support/profileChanges.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -99,7 +98,7 @@ describe('GET /messages', () => {
     const { profile, clinician } = await createActiveProfile(server);
     const member = await addMember(server, profile, { name: 'Sam' });
     await sendMessage(member, profile);
-    await deleteUser(server, member);
+    await member.delete('/account');
 
     const messages = await listMessages(clinician, profile);
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import { addClinician, addMember, createActiveProfile } from '../support/factories.js';
 import { listMessages, markMessageRead, sendMessage } from '../support/messageFactories.js';
-import { archiveProfile, deleteUser } from '../support/profileChanges.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -120,7 +120,7 @@ describe('unread count', () => {
     const member = await addMember(server, profile);
     await sendMessage(member, profile);
 
-    await deleteUser(server, member);
+    await member.delete('/account');
 
     expect(await getUnreadCount(clinician)).toBe(1);
   });
@@ -128,7 +128,7 @@ describe('unread count', () => {
   it('can be cleared by a clinician of an archived profile', async () => {
     const { profile, family, clinician } = await createActiveProfile(server);
     const message = await sendMessage(family, profile);
-    await archiveProfile(server, profile);
+    await archiveProfile(server.db, profile.id);
 
     await markMessageRead(clinician, message);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import { addMember, createActiveProfile, createClinicianClient } from '../support/factories.js';
 import {
   buildMessage,
@@ -8,7 +9,6 @@ import {
   sendMessage,
   uploadPhoto,
 } from '../support/messageFactories.js';
-import { archiveProfile } from '../support/profileChanges.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -156,7 +156,7 @@ describe('POST /messages', () => {
 
   it.each(['family', 'clinician'])('refuses the %s of an archived profile', async (role) => {
     const { profile, ...clients } = await createActiveProfile(server);
-    await archiveProfile(server, profile);
+    await archiveProfile(server.db, profile.id);
 
     const response = await clients[role].post('/messages', buildMessage(profile));
 

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import {
   addMember,
   createActiveProfile,
@@ -7,7 +8,6 @@ import {
 } from '../support/factories.js';
 import { sendMessage } from '../support/messageFactories.js';
 import { listAllPages } from '../support/pages.js';
-import { archiveProfile } from '../support/profileChanges.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -82,7 +82,7 @@ describe('GET /message-threads', () => {
   ])('gives the %s of an archived profile %i threads', async (role, expectedCount) => {
     const { profile, ...clients } = await createActiveProfile(server);
     await sendMessage(clients.clinician, profile);
-    await archiveProfile(server, profile);
+    await archiveProfile(server.db, profile.id);
 
     const response = await clients[role].get('/message-threads');
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import { createApiClient } from '../support/apiClient.js';
 import { addMember, createActiveProfile } from '../support/factories.js';
 import { createPhoto, sendMessage } from '../support/messageFactories.js';
-import { archiveProfile } from '../support/profileChanges.js';
 import { createMealLog } from '../support/recordFactories.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -73,7 +73,7 @@ describe('GET /photos/:id', () => {
 
   it('answers 403 to the uploader once the profile is archived', async () => {
     const { profile, family, photoUrl } = await createProfileWithPhoto();
-    await archiveProfile(server, profile);
+    await archiveProfile(server.db, profile.id);
 
     const response = await family.get(photoUrl);
 

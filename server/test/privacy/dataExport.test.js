@@ -1,9 +1,9 @@
 import { parse } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
+import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import { putDiaryEntry } from '../support/diaryFactories.js';
 import { addMember, createActiveProfile, createFamilyClient } from '../support/factories.js';
 import { sendMessage } from '../support/messageFactories.js';
-import { archiveProfile } from '../support/profileChanges.js';
 import {
   createCompletion,
   createMealLog,
@@ -124,7 +124,7 @@ describe('GET /account/export', () => {
   it('omits an archived profile', async () => {
     const { profile, family } = await createActiveProfile(server);
     await createMealLog(family, profile);
-    await archiveProfile(server, profile);
+    await archiveProfile(server.db, profile.id);
 
     const { entryRows } = await exportRows(family);
 

@@ -3,7 +3,6 @@ import { auditEvents } from '../../src/db/schema/index.js';
 import { addClinician, createActiveProfile, createFamilyClient } from '../support/factories.js';
 import { listMessages } from '../support/messageFactories.js';
 import { listAllPages } from '../support/pages.js';
-import { deleteUser } from '../support/profileChanges.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -95,7 +94,7 @@ describe('GET /profile-views', () => {
     const { profile, family } = await createActiveProfile(server);
     const colleague = await addClinician(server, profile);
     await listMessages(colleague, profile);
-    await deleteUser(server, colleague);
+    await colleague.delete('/account');
 
     const views = await listOtherViews(family, profile);
 
