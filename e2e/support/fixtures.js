@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { seedDemoData } from '../../server/dev/seed/index.js';
 import { openPreview, signIn } from './preview.js';
 import { startTestServer } from './server.js';
 
@@ -7,6 +8,8 @@ const EXPECTED_CONSOLE_MESSAGES = [
   // Chromium logs every request that fails or is refused, which tests cause on purpose.
   /^Failed to load resource/,
   /^WebSocket connection to/,
+  // Paper requests the native animation driver, which a browser lacks.
+  /^Animated: `useNativeDriver` is not supported/,
 ];
 
 function recordBrowserErrors(context, errors) {
@@ -48,6 +51,12 @@ export const test = baseTest.extend({
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(browserErrors).toEqual([]);
+  },
+
+  /** `openDemoApp(email)` is `openApp` for a test login of the demo seed. */
+  async openDemoApp({ server, openApp }, provideFixture) {
+    await seedDemoData(server);
+    await provideFixture((email) => openApp({ email }));
   },
 });
 

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 const EXPORT_DIRECTORY = path.resolve(import.meta.dirname, '../../dev/dist');
 const EXPORT_PATH_PATTERN = /^\/($|_expo\/|assets\/)/;
+const SAFE_AREA_INSETS = { top: 47, bottom: 20 };
 
 /**
  * Opens the exported preview in a new page of `context`, on the clock of `server`. Its files are
@@ -18,6 +19,8 @@ export async function openPreview(context, server) {
     },
   );
   const page = await context.newPage();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   await page.goto(`${server.url}/?apiUrl=${server.url}`);
   return page;
 }
@@ -29,6 +32,6 @@ export async function signIn(page, server, email) {
   const codeInput = page.getByLabel('Sign-in code');
   await codeInput.waitFor();
   const mail = server.sentMail.findLast(({ to }) => to === email);
-  await codeInput.fill(mail.text.match(/\d{8}/)[0]);
+  await codeInput.fill(mail.text.match(/code=(\d{8})/)[1]);
   await codeInput.waitFor({ state: 'detached' });
 }

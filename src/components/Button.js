@@ -61,11 +61,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: 52,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,
   },
-  compact: { gap: 6, minHeight: MIN_TOUCH_TARGET_SIZE, paddingHorizontal: spacing.md },
+  compact: { gap: 6, minHeight: MIN_TOUCH_TARGET_SIZE },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1, fontFamily: fontFamilies.extraBold },
 });

@@ -11,6 +11,8 @@ import { SelectionAnimation } from './SelectionAnimation';
 import { Touchable } from './Touchable';
 
 const NARROW_WINDOW_WIDTH = 360;
+const NARROW_STOP_SIZE = { diameter: 38, fontSize: 11 };
+const REGULAR_STOP_SIZE = { diameter: 44, fontSize: 12 };
 const TRACK_HEIGHT = 3;
 
 function getStopColors(level, selectedLevel) {
@@ -33,7 +35,8 @@ export function LevelPicker({
   onChange,
 }) {
   const { t } = useTranslation();
-  const stopSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 38 : 44;
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const stopSize = isNarrow ? NARROW_STOP_SIZE : REGULAR_STOP_SIZE;
 
   function selectLevel(level) {
     playSelectionHaptic();
@@ -49,7 +52,7 @@ export function LevelPicker({
         {value !== null && <AppText variant="secondary">{t(`levels.full.${value}`)}</AppText>}
       </View>
       <View role="radiogroup" aria-label={label} style={styles.stops}>
-        <View style={[styles.track, { top: (stopSize - TRACK_HEIGHT) / 2 }]}>
+        <View style={[styles.track, { top: (stopSize.diameter - TRACK_HEIGHT) / 2 }]}>
           <View style={[styles.progress, { width: `${((value ?? 0) / MAX_LEVEL) * 100}%` }]} />
         </View>
         {LEVELS.map((level) => (
@@ -86,10 +89,10 @@ function LevelStop({ level, selectedLevel, size, isTarget, onPress }) {
         style={[
           styles.circle,
           isTarget && !isSelected && styles.target,
-          { width: size, height: size, backgroundColor },
+          { width: size.diameter, height: size.diameter, backgroundColor },
         ]}
       >
-        <Icon name={LEVEL_ICONS[level]} size={size / 2} color={color} />
+        <Icon name={LEVEL_ICONS[level]} size={size.diameter / 2} color={color} />
       </SelectionAnimation>
       {/* Six scaled captions would overlap. The full label in the header scales instead. */}
       <AppText
@@ -97,7 +100,7 @@ function LevelStop({ level, selectedLevel, size, isTarget, onPress }) {
         color={isSelected ? colors.primary : colors.textMuted}
         align="center"
         allowFontScaling={false}
-        style={styles.caption}
+        style={[styles.caption, { fontSize: size.fontSize }]}
       >
         {t(`levels.short.${level}`)}
       </AppText>
