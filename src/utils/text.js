@@ -13,9 +13,13 @@ export function collapseWhitespace(text) {
   return text.trim().replace(/\s+/g, ' ');
 }
 
-/** Returns the comparison key of `name`, which ignores case, accents and extra spaces. */
+/** Returns a comparison key that ignores case, accents, apostrophe style and extra spaces. */
 export function normalizeName(name) {
-  return collapseWhitespace(name.normalize('NFKD').replace(/[\u0300-\u036f]/g, '')).toLowerCase();
+  return collapseWhitespace(name)
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .toLowerCase();
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

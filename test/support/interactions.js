@@ -1,0 +1,14 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+/** Waits for the control with `role` and accessible `name` inside `scope`, and presses it. */
+export async function pressControl(role, name, scope = screen) {
+  await fireEventAsync.press(await scope.findByRole(role, { name }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
