@@ -112,6 +112,8 @@ CREATE TABLE "meal_foods" (
 	"meal_log_id" uuid NOT NULL,
 	"food_id" uuid NOT NULL,
 	"date" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
 	"level" smallint NOT NULL,
 	"sort_order" smallint NOT NULL,
 	CONSTRAINT "meal_foods_meal_log_id_food_id_pk" PRIMARY KEY("meal_log_id","food_id"),
@@ -130,6 +132,8 @@ CREATE TABLE "meal_logs" (
 	"calmness" smallint NOT NULL,
 	"photo_id" uuid,
 	"deleted_at" timestamp (3) with time zone,
+	"is_deleted" boolean GENERATED ALWAYS AS (deleted_at is not null) STORED NOT NULL,
+	CONSTRAINT "meal_logs_copied_columns_unique" UNIQUE("id","date","created_at","is_deleted"),
 	CONSTRAINT "meal_logs_calmness_range" CHECK ("meal_logs"."calmness" between 1 and 5)
 );
 --> statement-breakpoint
@@ -324,8 +328,8 @@ ALTER TABLE "completions" ADD CONSTRAINT "completions_step_id_plan_steps_id_fk" 
 ALTER TABLE "completions" ADD CONSTRAINT "completions_practice_food_id_foods_id_fk" FOREIGN KEY ("practice_food_id") REFERENCES "public"."foods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_entries" ADD CONSTRAINT "diary_entries_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_entries" ADD CONSTRAINT "diary_entries_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "meal_foods" ADD CONSTRAINT "meal_foods_meal_log_id_meal_logs_id_fk" FOREIGN KEY ("meal_log_id") REFERENCES "public"."meal_logs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_foods" ADD CONSTRAINT "meal_foods_food_id_foods_id_fk" FOREIGN KEY ("food_id") REFERENCES "public"."foods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_foods" ADD CONSTRAINT "meal_foods_meal_log_fk" FOREIGN KEY ("meal_log_id","date","created_at","is_deleted") REFERENCES "public"."meal_logs"("id","date","created_at","is_deleted") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "meal_logs" ADD CONSTRAINT "meal_logs_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_logs" ADD CONSTRAINT "meal_logs_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_logs" ADD CONSTRAINT "meal_logs_photo_fk" FOREIGN KEY ("profile_id","photo_id") REFERENCES "public"."photos"("profile_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -363,11 +367,11 @@ CREATE INDEX "audit_events_viewer_index" ON "audit_events" USING btree ("profile
 CREATE INDEX "audit_events_user_index" ON "audit_events" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "completions_member_series_date_unique" ON "completions" USING btree ("profile_id","date","series_id","created_by") WHERE "completions"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "completions_series_index" ON "completions" USING btree ("profile_id","series_id","date") WHERE "completions"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "completions_food_index" ON "completions" USING btree ("practice_food_id","date") WHERE "completions"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "completions_food_index" ON "completions" USING btree ("practice_food_id","date","created_at","level_reached") WHERE "completions"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "completions_step_index" ON "completions" USING btree ("step_id");--> statement-breakpoint
 CREATE INDEX "completions_author_index" ON "completions" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "diary_entries_author_index" ON "diary_entries" USING btree ("created_by");--> statement-breakpoint
-CREATE INDEX "meal_foods_food_index" ON "meal_foods" USING btree ("food_id","date");--> statement-breakpoint
+CREATE INDEX "meal_foods_food_index" ON "meal_foods" USING btree ("food_id","date","created_at","level") WHERE not "meal_foods"."is_deleted";--> statement-breakpoint
 CREATE INDEX "meal_logs_date_index" ON "meal_logs" USING btree ("profile_id","date","recorded_at","id") WHERE "meal_logs"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "meal_logs_meal_type_index" ON "meal_logs" USING btree ("profile_id","meal_type","date","recorded_at","id") WHERE "meal_logs"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "meal_logs_author_index" ON "meal_logs" USING btree ("created_by");--> statement-breakpoint

@@ -30,6 +30,7 @@ export function buildEntryRows(patient, calendar) {
       mealLogId: columns.id,
       foodId: getFoodId(patient, name),
       date: columns.date,
+      createdAt: columns.createdAt,
       level,
       order,
     }));

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, max, min, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, gte, isNotNull, max, min, or, sql } from 'drizzle-orm';
 import { completions, foods, mealLogs, planFoods, plans, planSteps } from '../db/schema/index.js';
 import {
   getOfferSortColumns,
@@ -13,7 +13,18 @@ import { MAX_CHART_DAYS, RECENT_OFFER_COUNT } from './schemas.js';
  * unpublished draft, and those that occur only in deleted meals.
  */
 export function listFoodProgress(db, { profileId, recentStartDate }) {
-  const offers = selectFoodOffers(db, (offer) => eq(offer.profileId, profileId));
+  const offers = selectFoodOffers(db, foods.id);
+  const isRecent = gte(offers.date, recentStartDate);
+  const totals = db
+    .select({
+      offerCount: count().as('offer_count'),
+      bestLevel: max(offers.level).as('best_level'),
+      bestRecentLevel: sql`max(${offers.level}) filter (where ${isRecent})`.as('best_recent_level'),
+      firstOfferDate: min(offers.date).as('first_offer_date'),
+      lastOfferDate: max(offers.date).as('last_offer_date'),
+    })
+    .from(offers)
+    .as('totals');
   const activePlanId = db
     .select({ id: plans.id })
     .from(plans)
@@ -23,23 +34,23 @@ export function listFoodProgress(db, { profileId, recentStartDate }) {
     .select({
       ...PLAN_FOOD_COLUMNS,
       chainFromFoodId: planFoods.chainFromFoodId,
-      offerCount: count(offers.level),
-      bestLevel: max(offers.level),
-      bestRecentLevel: sql`max(${offers.level}) filter (where ${offers.date} >= ${recentStartDate})`,
-      firstOfferDate: min(offers.date),
-      lastOfferDate: max(offers.date),
+      offerCount: totals.offerCount,
+      bestLevel: totals.bestLevel,
+      bestRecentLevel: totals.bestRecentLevel,
+      firstOfferDate: totals.firstOfferDate,
+      lastOfferDate: totals.lastOfferDate,
     })
     .from(foods)
+    .crossJoinLateral(totals)
     .leftJoin(planFoods, and(eq(planFoods.foodId, foods.id), eq(planFoods.planId, activePlanId)))
-    .leftJoin(offers, eq(offers.foodId, foods.id))
-    .where(eq(foods.profileId, profileId))
-    .groupBy(foods.id, planFoods.id)
-    .having(sql`${planFoods.id} is not null or count(${offers.level}) > 0`)
+    .where(
+      and(eq(foods.profileId, profileId), or(isNotNull(planFoods.id), gt(totals.offerCount, 0))),
+    )
     .orderBy(...PLAN_FOOD_ORDER);
 }
 
 export async function listDailyLevels(db, foodId) {
-  const offers = selectFoodOffers(db, (offer) => eq(offer.foodId, foodId));
+  const offers = selectFoodOffers(db, foodId);
   const rows = await db
     .select({ date: offers.date, level: max(offers.level) })
     .from(offers)

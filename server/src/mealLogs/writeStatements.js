@@ -20,12 +20,13 @@ function prepareInsert(db) {
         createdAt: sql.placeholder('createdAt'),
       })
       .onConflictDoNothing()
-      .returning({ id: mealLogs.id, date: mealLogs.date }),
+      .returning({ id: mealLogs.id, date: mealLogs.date, createdAt: mealLogs.createdAt }),
   );
   // The select list follows the column order of mealFoods.
   const insertedFoods = db.$with('inserted_foods').as(
     db.insert(mealFoods).select(sql`
-      select ${insertedMeal.id}, item.food_id, ${insertedMeal.date}, item.level, item.position - 1
+      select ${insertedMeal.id}, item.food_id, ${insertedMeal.date}, ${insertedMeal.createdAt},
+        false as is_deleted, item.level, item.position - 1
       from ${insertedMeal},
         unnest(${sql.placeholder('foodIds')}::uuid[], ${sql.placeholder('levels')}::smallint[])
         with ordinality as item(food_id, level, position)`),
@@ -69,7 +70,7 @@ export function createWriteStatements(db) {
     /** Changes nothing when the meal is deleted or its recordedAt is not older than the new one. */
     updateMealLog(id, values, foodLevels) {
       return db.transaction(async (transaction) => {
-        const { rowCount } = await transaction
+        const [mealLog] = await transaction
           .update(mealLogs)
           .set(values)
           .where(
@@ -78,16 +79,17 @@ export function createWriteStatements(db) {
               isNull(mealLogs.deletedAt),
               lt(mealLogs.recordedAt, values.recordedAt),
             ),
-          );
-        if (rowCount === 0) {
+          )
+          .returning({ date: mealLogs.date, createdAt: mealLogs.createdAt });
+        if (!mealLog) {
           return;
         }
         await transaction.delete(mealFoods).where(eq(mealFoods.mealLogId, id));
         if (foodLevels.length > 0) {
           const rows = foodLevels.map((item, order) => ({
             ...item,
+            ...mealLog,
             mealLogId: id,
-            date: values.date,
             order,
           }));
           await transaction.insert(mealFoods).values(rows);

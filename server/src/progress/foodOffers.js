@@ -1,56 +1,43 @@
-import { and, desc, eq, isNotNull, isNull, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, not, notExists, sql } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
-import { completions, mealFoods, mealLogs } from '../db/schema/index.js';
+import { completions, mealFoods } from '../db/schema/index.js';
 
 // An offer is one occasion on which a food reached a level: a food of a meal, or a done practice
 // with a level. A practice step is one offer a day, at the best level that any member recorded.
+// `foodId` is an id, or a column of the enclosing query.
 
-function selectMealOffers(db, matchOffer) {
+function selectMealOffers(db, foodId) {
   return db
     .select({
       source: sql`'meal'`.as('source'),
-      entryId: mealLogs.id,
-      foodId: mealFoods.foodId,
-      level: mealFoods.level,
+      entryId: mealFoods.mealLogId,
       date: mealFoods.date,
-      createdAt: mealLogs.createdAt,
-      recordedAt: mealLogs.recordedAt,
+      createdAt: mealFoods.createdAt,
+      level: mealFoods.level,
     })
     .from(mealFoods)
-    .innerJoin(mealLogs, eq(mealLogs.id, mealFoods.mealLogId))
-    .where(
-      and(
-        matchOffer({
-          profileId: mealLogs.profileId,
-          date: mealLogs.date,
-          foodId: mealFoods.foodId,
-        }),
-        isNull(mealLogs.deletedAt),
-      ),
-    );
+    .where(and(eq(mealFoods.foodId, foodId), not(mealFoods.isDeleted)));
 }
 
-function matchDonePractice(table) {
+function matchDonePractice(table, foodId) {
   return and(
-    isNotNull(table.practiceFoodId),
+    eq(table.practiceFoodId, foodId),
     eq(table.state, 'done'),
     isNotNull(table.levelReached),
     isNull(table.deletedAt),
   );
 }
 
-function selectPracticeOffers(db, matchOffer) {
-  const { profileId, date, practiceFoodId: foodId } = completions;
+function selectPracticeOffers(db, foodId) {
   const others = alias(completions, 'other_completions');
   const betterCompletions = db
     .select({ id: others.id })
     .from(others)
     .where(
       and(
-        eq(others.profileId, profileId),
-        eq(others.date, date),
+        matchDonePractice(others, foodId),
+        eq(others.date, completions.date),
         eq(others.seriesId, completions.seriesId),
-        matchDonePractice(others),
         sql`(${others.levelReached}, ${others.id}) > (${completions.levelReached}, ${completions.id})`,
       ),
     );
@@ -59,45 +46,32 @@ function selectPracticeOffers(db, matchOffer) {
     .select({
       source: sql`'practice'`.as('source'),
       entryId: completions.id,
-      foodId,
-      level: completions.levelReached,
-      date,
+      date: completions.date,
       createdAt: completions.createdAt,
-      recordedAt: completions.recordedAt,
+      level: completions.levelReached,
     })
     .from(completions)
-    .where(
-      and(
-        matchOffer({ profileId, date, foodId }),
-        matchDonePractice(completions),
-        notExists(betterCompletions),
-      ),
-    );
+    .where(and(matchDonePractice(completions, foodId), notExists(betterCompletions)));
 }
 
-/** The chronological sort key. createdAt precedes recordedAt, which changes with every edit. */
+/** The chronological sort key. It excludes recordedAt, which changes with every edit. */
 export function getOfferSortColumns(offers) {
-  return [offers.date, offers.createdAt, offers.recordedAt, offers.entryId];
+  return [offers.date, offers.createdAt, offers.level];
 }
 
-/** Returns a subquery of the offers that satisfy `matchOffer({ profileId, date, foodId })`. */
-export function selectFoodOffers(db, matchOffer) {
-  return unionAll(selectMealOffers(db, matchOffer), selectPracticeOffers(db, matchOffer)).as(
-    'offers',
-  );
+function limitToLatest(query, offerCount) {
+  return query.orderBy((offers) => getOfferSortColumns(offers).map(desc)).limit(offerCount);
 }
 
-/** Returns a subquery of the latest `offerCount` offers of `foodId`, a column or a placeholder. */
+export function selectFoodOffers(db, foodId) {
+  return unionAll(selectMealOffers(db, foodId), selectPracticeOffers(db, foodId)).as('offers');
+}
+
 export function selectLatestFoodOffers(db, foodId, offerCount) {
-  const matchOffer = (offer) => eq(offer.foodId, foodId);
-  const limitToLatest = (query) =>
-    query.orderBy((offer) => getOfferSortColumns(offer).map(desc)).limit(offerCount);
-
   // PostgreSQL does not push a limit into a union's branches, so each has its own.
-  return limitToLatest(
-    unionAll(
-      limitToLatest(selectMealOffers(db, matchOffer)),
-      limitToLatest(selectPracticeOffers(db, matchOffer)),
-    ),
-  ).as('latest_offers');
+  const candidates = unionAll(
+    limitToLatest(selectMealOffers(db, foodId), offerCount),
+    limitToLatest(selectPracticeOffers(db, foodId), offerCount),
+  );
+  return limitToLatest(candidates, offerCount).as('latest_offers');
 }

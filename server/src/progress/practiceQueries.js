@@ -1,4 +1,4 @@
-import { and, between, eq, gte, isNull, lte, max, sql } from 'drizzle-orm';
+import { and, between, eq, gte, isNotNull, isNull, lte, max, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { collectJsonArray, selectJsonObject } from '../db/json.js';
 import { completions, foods, plans, planSteps } from '../db/schema/index.js';
@@ -6,12 +6,18 @@ import { groupRows } from './aggregates.js';
 import { END_DATE, matchProfileIds, mergeRanges, START_DATE } from './placeholders.js';
 import { listScheduledPractice } from './scheduledPractice.js';
 
-const STEP_COLUMNS = {
-  seriesId: planSteps.seriesId,
-  title: planSteps.title,
-  foodId: foods.id,
-  foodName: foods.name,
-};
+function selectPracticeSteps(condition) {
+  return selectJsonObject({
+    seriesId: planSteps.seriesId,
+    title: planSteps.title,
+    foodId: foods.id,
+    foodName: foods.name,
+    weekdays: planSteps.weekdays,
+  })
+    .from(planSteps)
+    .innerJoin(foods, eq(foods.id, planSteps.foodId))
+    .where(and(condition, eq(planSteps.kind, 'practice')));
+}
 
 /** Selects the versions that can be in effect in the date range, each with its practice steps. */
 function selectPlans(db) {
@@ -22,11 +28,9 @@ function selectPlans(db) {
     .where(
       and(eq(earlierPlans.profileId, plans.profileId), lte(earlierPlans.effectiveDate, START_DATE)),
     );
-  const practiceSteps = selectJsonObject({ ...STEP_COLUMNS, weekdays: planSteps.weekdays })
-    .from(planSteps)
-    .innerJoin(foods, eq(foods.id, planSteps.foodId))
-    .where(and(eq(planSteps.planId, plans.id), eq(planSteps.kind, 'practice')))
-    .orderBy(planSteps.order);
+  const practiceSteps = selectPracticeSteps(eq(planSteps.planId, plans.id)).orderBy(
+    planSteps.order,
+  );
 
   return db
     .select({
@@ -51,19 +55,18 @@ function selectPracticeCompletions(db) {
       profileId: completions.profileId,
       date: completions.date,
       state: completions.state,
-      ...STEP_COLUMNS,
+      step: sql`${selectPracticeSteps(eq(planSteps.id, completions.stepId))}`,
     })
     .from(completions)
-    .innerJoin(planSteps, eq(planSteps.id, completions.stepId))
-    .innerJoin(foods, eq(foods.id, completions.practiceFoodId))
     .where(
       and(
         matchProfileIds(completions.profileId),
         between(completions.date, START_DATE, END_DATE),
+        isNotNull(completions.practiceFoodId),
         isNull(completions.deletedAt),
       ),
     )
-    .orderBy(planSteps.order, completions.recordedAt);
+    .orderBy(completions.createdAt);
 }
 
 export function createPracticeQueries(db) {

@@ -1,12 +1,12 @@
-import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, between, desc, eq, isNull, lte, sql } from 'drizzle-orm';
 import { foods, mealLogs, planFoods, plans } from '../db/schema/index.js';
 import { createDiaryQueries } from '../diary/queries.js';
 import { getReadableAuthorId, selectComparableEntries } from '../diary/rules.js';
 import { getOfferSortColumns, selectFoodOffers } from './foodOffers.js';
-import { END_DATE, matchProfileRange, PROFILE_ID } from './placeholders.js';
+import { END_DATE, matchProfileRange, PROFILE_ID, START_DATE } from './placeholders.js';
 import { createPracticeQueries } from './practiceQueries.js';
 
-/** A food and its place in a plan, for a query that left-joins planFoods to foods. */
+/** A food with its plan fields, for a query that left-joins planFoods to foods. */
 export const PLAN_FOOD_COLUMNS = {
   foodId: foods.id,
   name: foods.name,
@@ -18,7 +18,18 @@ export const PLAN_FOOD_COLUMNS = {
 export const PLAN_FOOD_ORDER = [sql`${planFoods.category} = 'safe'`, foods.normalizedName];
 
 function selectOfferedFoods(db) {
-  const offers = selectFoodOffers(db, matchProfileRange);
+  const offers = selectFoodOffers(db, foods.id);
+  const rangeOffers = db
+    .select({
+      items: sql`json_agg(
+        json_build_object('date', ${offers.date}, 'level', ${offers.level})
+        order by ${sql.join(getOfferSortColumns(offers), sql`, `)}
+      )`.as('items'),
+    })
+    .from(offers)
+    .where(between(offers.date, START_DATE, END_DATE))
+    .having(sql`count(*) > 0`)
+    .as('range_offers');
   // Not the active plan: a publish must not change the figures of an earlier range.
   const planIdOnEndDate = db
     .select({ id: plans.id })
@@ -28,17 +39,11 @@ function selectOfferedFoods(db) {
     .limit(1);
 
   return db
-    .select({
-      ...PLAN_FOOD_COLUMNS,
-      offers: sql`json_agg(
-        json_build_object('date', ${offers.date}, 'level', ${offers.level})
-        order by ${sql.join(getOfferSortColumns(offers), sql`, `)}
-      )`,
-    })
-    .from(offers)
-    .innerJoin(foods, and(eq(foods.id, offers.foodId), eq(foods.profileId, PROFILE_ID)))
+    .select({ ...PLAN_FOOD_COLUMNS, offers: rangeOffers.items })
+    .from(foods)
+    .crossJoinLateral(rangeOffers)
     .leftJoin(planFoods, and(eq(planFoods.foodId, foods.id), eq(planFoods.planId, planIdOnEndDate)))
-    .groupBy(foods.id, planFoods.id)
+    .where(eq(foods.profileId, PROFILE_ID))
     .orderBy(...PLAN_FOOD_ORDER);
 }
 

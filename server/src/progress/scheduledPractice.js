@@ -33,7 +33,10 @@ export function listScheduledPractice({ startDate, endDate, activatedDate, plans
 
   return listDates(startDate, endDate).flatMap((date) => {
     const dayCompletions = getCompletions(date);
-    const steps = [...listPlannedSteps({ activatedDate, plans }, date), ...dayCompletions];
+    const steps = [
+      ...listPlannedSteps({ activatedDate, plans }, date),
+      ...dayCompletions.map(({ step }) => step),
+    ];
     const stepsBySeriesId = new Map(steps.map((step) => [step.seriesId, step]));
 
     return [...stepsBySeriesId.values()].map(({ seriesId, title, foodId, foodName }) => ({
@@ -42,7 +45,7 @@ export function listScheduledPractice({ startDate, endDate, activatedDate, plans
       title,
       foodId,
       foodName,
-      state: getState(dayCompletions.filter((completion) => completion.seriesId === seriesId)),
+      state: getState(dayCompletions.filter(({ step }) => step.seriesId === seriesId)),
     }));
   });
 }

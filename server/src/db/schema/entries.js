@@ -1,5 +1,6 @@
-import { isNotNull, isNull, sql } from 'drizzle-orm';
+import { isNotNull, isNull, not, sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   date,
   foreignKey,
@@ -47,8 +48,18 @@ export const mealLogs = pgTable(
     calmness: smallint('calmness').notNull(),
     photoId: uuid('photo_id'),
     deletedAt: timestamptz('deleted_at'),
+    // A foreign key does not cascade from a null value, so mealFoods cannot copy deletedAt itself.
+    isDeleted: boolean('is_deleted')
+      .notNull()
+      .generatedAlwaysAs(sql`deleted_at is not null`),
   },
   (table) => [
+    unique('meal_logs_copied_columns_unique').on(
+      table.id,
+      table.date,
+      table.createdAt,
+      table.isDeleted,
+    ),
     index('meal_logs_date_index')
       .on(table.profileId, table.date, table.recordedAt, table.id)
       .where(isNull(table.deletedAt)),
@@ -69,20 +80,30 @@ export const mealLogs = pgTable(
 export const mealFoods = pgTable(
   'meal_foods',
   {
-    mealLogId: uuid('meal_log_id')
-      .notNull()
-      .references(() => mealLogs.id, { onDelete: 'cascade' }),
+    mealLogId: uuid('meal_log_id').notNull(),
     foodId: uuid('food_id')
       .notNull()
       .references(() => foods.id),
-    // A copy of the meal's date, so that one index yields a food's latest offers.
+    // Copies of the meal's columns, so that one index yields a food's offers in order. The foreign
+    // key keeps them equal to the meal's.
     date: date('date').notNull(),
+    createdAt: timestamptz('created_at').notNull(),
+    isDeleted: boolean('is_deleted').notNull().default(false),
     level: smallint('level').notNull(),
     order: smallint('sort_order').notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.mealLogId, table.foodId] }),
-    index('meal_foods_food_index').on(table.foodId, table.date),
+    index('meal_foods_food_index')
+      .on(table.foodId, table.date, table.createdAt, table.level)
+      .where(not(table.isDeleted)),
+    foreignKey({
+      name: 'meal_foods_meal_log_fk',
+      columns: [table.mealLogId, table.date, table.createdAt, table.isDeleted],
+      foreignColumns: [mealLogs.id, mealLogs.date, mealLogs.createdAt, mealLogs.isDeleted],
+    })
+      .onUpdate('cascade')
+      .onDelete('cascade'),
     checkRange('meal_foods_level_range', table.level, 0, 5),
   ],
 );
@@ -109,7 +130,7 @@ export const completions = pgTable(
       .on(table.profileId, table.seriesId, table.date)
       .where(isNull(table.deletedAt)),
     index('completions_food_index')
-      .on(table.practiceFoodId, table.date)
+      .on(table.practiceFoodId, table.date, table.createdAt, table.levelReached)
       .where(isNull(table.deletedAt)),
     index('completions_step_index').on(table.stepId),
     index('completions_author_index').on(table.createdBy),
