@@ -40,6 +40,16 @@ export const tones = {
   neutral: { color: colors.textMuted, containerColor: colors.neutralContainer },
 };
 
+/** The tones of the food-by-day grid, indexed by engagement level. */
+export const levelTones = [
+  { color: colors.text, containerColor: colors.divider },
+  { color: colors.text, containerColor: '#DCEAFB' },
+  { color: colors.text, containerColor: '#BBD6F6' },
+  { color: colors.text, containerColor: '#8FBBEE' },
+  { color: colors.textInverse, containerColor: colors.primary },
+  { color: colors.textInverse, containerColor: '#1D4E94' },
+];
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { field: 12, card: 20, full: 999 };

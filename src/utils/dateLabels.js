@@ -1,5 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
@@ -13,6 +15,38 @@ export function formatFullDate(date) {
 /** "January 13" */
 export function formatMonthDay(date) {
   return format(parseISO(date), 'MMMM d');
+}
+
+/** "Jan 13" */
+export function formatShortMonthDay(date) {
+  return format(parseISO(date), 'MMM d');
+}
+
+const WEEKDAY_PATTERNS = { long: 'EEEE', short: 'EEE', narrow: 'EEEEEE' };
+
+/** "Wednesday", "Wed" or "We", for a `width` of `long`, `short` or `narrow`. */
+export function formatWeekday(date, width = 'long') {
+  return format(parseISO(date), WEEKDAY_PATTERNS[width]);
+}
+
+/** "January 13", with the year unless it is the current one. */
+export function formatCalendarDate(date) {
+  const day = parseISO(date);
+  return isThisYear(day) ? formatMonthDay(date) : format(day, 'MMMM d, yyyy');
+}
+
+/** "Wednesday, January 13", with the year unless it is the current one. */
+export function formatDayHeading(date) {
+  return `${formatWeekday(date)}, ${formatCalendarDate(date)}`;
+}
+
+/** "January 7 – 13" or "Dec 31 – Jan 6", with the year unless `endDate` is in the current one. */
+export function formatWeekRange(startDate, endDate) {
+  const endDay = parseISO(endDate);
+  const range = isSameMonth(parseISO(startDate), endDay)
+    ? `${formatMonthDay(startDate)} – ${endDay.getDate()}`
+    : `${formatShortMonthDay(startDate)} – ${formatShortMonthDay(endDate)}`;
+  return isThisYear(endDay) ? range : `${range}, ${endDay.getFullYear()}`;
 }
 
 /** "6:42 PM", in the device's time zone. */
