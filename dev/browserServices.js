@@ -5,6 +5,7 @@ import { createSocket } from '../src/services/socket';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserNetworkMonitor } from './standIns/network';
 import { browserSecureStore } from './standIns/secureStore';
+import { browserSharing } from './standIns/sharing';
 
 /** The services of `createDeviceServices`, with stand-ins for those that a browser lacks. */
 export function createBrowserServices({ apiUrl }) {
@@ -17,6 +18,7 @@ export function createBrowserServices({ apiUrl }) {
     storage: AsyncStorage,
     secureStore: browserSecureStore,
     crypto: deviceCrypto,
+    sharing: browserSharing,
     DateTimePicker: BrowserDateTimePicker,
   };
 }

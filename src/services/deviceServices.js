@@ -5,6 +5,7 @@ import { deviceCrypto } from './crypto';
 import { getDeviceName } from './deviceName';
 import { createNetworkMonitor } from './network';
 import { deviceSecureStore } from './secureStore';
+import { createSharing } from './sharing';
 import { createSocket } from './socket';
 
 /** Everything that the app needs from the device. Components read it with `useServices()`. */
@@ -18,6 +19,7 @@ export function createDeviceServices({ apiUrl }) {
     storage: AsyncStorage,
     secureStore: deviceSecureStore,
     crypto: deviceCrypto,
+    sharing: createSharing(),
     DateTimePicker,
   };
 }

@@ -52,6 +52,11 @@ export function createTestDevice(server) {
     storage: { ...AsyncStorage },
     secureStore: createMemorySecureStore(),
     crypto: nodeCrypto,
+    sharing: {
+      shareMessage: jest.fn(async () => {}),
+      sharePdf: jest.fn(async () => {}),
+      shareTextFile: jest.fn(async () => {}),
+    },
     DateTimePicker: TestDateTimePicker,
   };
 
