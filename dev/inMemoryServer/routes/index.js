@@ -1,5 +1,6 @@
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
+import { caseloadRoutes } from './caseload';
 import { completionRoutes } from './completions';
 import { diaryRoutes } from './diary';
 import { healthRoutes } from './health';
@@ -16,6 +17,7 @@ import { todayRoutes } from './today';
 export const routes = {
   ...accountRoutes,
   ...authRoutes,
+  ...caseloadRoutes,
   ...completionRoutes,
   ...diaryRoutes,
   ...healthRoutes,

@@ -1,6 +1,20 @@
 import { requireProfileAccess, toVisibleProfile } from '../access';
 import { ApiError } from '../errors';
 
+export function findActivePlanVersion(db, profileId) {
+  const plan = db.plans.find((row) => row.profileId === profileId && row.status === 'active');
+  return plan?.version ?? null;
+}
+
+function getProfile({ db, user, params }) {
+  const profile = requireProfileAccess(db, user, params.id);
+  const activePlanVersion = findActivePlanVersion(db, profile.id);
+  return {
+    status: 200,
+    body: { unreadCount: 0, activePlanVersion, ...toVisibleProfile(user, profile) },
+  };
+}
+
 function updateProfile({ db, user, params, body, publishEvent }) {
   const profile = requireProfileAccess(db, user, params.id);
   if (user.role === 'family' && Object.keys(body).some((field) => field !== 'timeZone')) {
@@ -13,5 +27,6 @@ function updateProfile({ db, user, params, body, publishEvent }) {
 }
 
 export const profileRoutes = {
+  'GET /profiles/{id}': getProfile,
   'PATCH /profiles/{id}': updateProfile,
 };

@@ -8,8 +8,14 @@ import {
   describeProfileErrors,
 } from '../common/openApi.js';
 import { archiveProfile, createProfile, restoreProfile, updateProfile } from './lifecycle.js';
+import { getProfileDetail } from './profileDetail.js';
 import { getProfile } from './queries.js';
-import { profileInputSchema, profileSchema, profileUpdateSchema } from './schemas.js';
+import {
+  profileDetailSchema,
+  profileInputSchema,
+  profileSchema,
+  profileUpdateSchema,
+} from './schemas.js';
 
 const ARCHIVE_CHANGE = { role: 'clinician', isWrite: true, isArchiveChange: true };
 
@@ -33,7 +39,7 @@ const getProfileRoute = createRoute({
   path: '/profiles/{id}',
   request: { params: idParamsSchema },
   responses: {
-    200: describeJsonResponse(profileSchema, 'The profile'),
+    200: describeJsonResponse(profileDetailSchema, 'The profile'),
     ...describeProfileErrors(),
   },
 });
@@ -95,7 +101,7 @@ export function createProfileRoutes({ db, clock, realtime, requireProfileAccess 
     const { id: profileId } = context.req.valid('param');
     await requireProfileAccess({ user, profileId, action: 'getProfile' });
 
-    return context.json(await getProfile(db, profileId, user), 200);
+    return context.json(await getProfileDetail(db, profileId, user), 200);
   });
 
   routes.openapi(updateProfileRoute, async (context) => {

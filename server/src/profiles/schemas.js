@@ -41,6 +41,14 @@ export const profileSchema = z
   })
   .openapi('Profile');
 
+export const profileDetailSchema = z
+  .object({
+    ...profileSchema.shape,
+    activePlanVersion: z.int().nullable(),
+    unreadCount: z.int().min(0).describe("The caller's unread messages"),
+  })
+  .openapi('ProfileDetail');
+
 export const profileInputSchema = z
   .object({
     id: idSchema,

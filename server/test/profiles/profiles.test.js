@@ -8,6 +8,8 @@ import {
   createFamilyClient,
   createInvitedProfile,
 } from '../support/factories.js';
+import { sendMessage } from '../support/messageFactories.js';
+import { createProfileWithPlan } from '../support/recordFactories.js';
 import { getFailure, listSortedStatuses, runInParallel } from '../support/responses.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -85,6 +87,25 @@ describe('POST /profiles', () => {
 });
 
 describe('GET /profiles/{id}', () => {
+  it('returns the version of the active plan', async () => {
+    const { profile, clinician } = await createProfileWithPlan(server);
+
+    const response = await clinician.get(`/profiles/${profile.id}`);
+
+    expect(response.body.activePlanVersion).toBe(1);
+  });
+
+  it("counts the caller's unread messages of this profile only", async () => {
+    const { profile, clinician, family } = await createActiveProfile(server);
+    const { profile: sibling } = await createActiveProfile(server, { clinician, family });
+    await sendMessage(family, profile);
+    await sendMessage(family, sibling);
+
+    const response = await clinician.get(`/profiles/${profile.id}`);
+
+    expect(response.body.unreadCount).toBe(1);
+  });
+
   it("shows members' email addresses to a clinician", async () => {
     const { profile, clinician, family } = await createActiveProfile(server);
 
