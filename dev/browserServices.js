@@ -4,6 +4,8 @@ import { deviceCrypto } from '../src/services/crypto';
 import { createSocket } from '../src/services/socket';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserNetworkMonitor } from './standIns/network';
+import { openBrowserPhotoFiles } from './standIns/photoFiles';
+import { browserPhotoPicker } from './standIns/photoPicker';
 import { browserSecureStore } from './standIns/secureStore';
 import { browserSharing } from './standIns/sharing';
 
@@ -18,6 +20,8 @@ export function createBrowserServices({ apiUrl }) {
     storage: AsyncStorage,
     secureStore: browserSecureStore,
     crypto: deviceCrypto,
+    photoPicker: browserPhotoPicker,
+    openPhotoFiles: openBrowserPhotoFiles,
     sharing: browserSharing,
     DateTimePicker: BrowserDateTimePicker,
   };

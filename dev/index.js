@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { App } from '../App';
+import { enableTextInputSizing } from './standIns/textInputSizing';
 
 const DEV_SERVER_PORT = 3000;
 
@@ -14,6 +15,7 @@ function getDevApiUrl(hostname) {
 function createServices() {
   if (Platform.OS === 'web') {
     const { createBrowserServices } = require('./browserServices');
+    enableTextInputSizing();
     // Each browser test starts its own server and passes that address in the `apiUrl` parameter.
     const apiUrl = new URLSearchParams(window.location.search).get('apiUrl');
     return createBrowserServices({ apiUrl: apiUrl ?? getDevApiUrl(window.location.hostname) });

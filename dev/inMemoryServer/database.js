@@ -15,6 +15,8 @@ export function createDatabase() {
     mealLogs: [],
     completions: [],
     diaryEntries: [],
+    messages: [],
+    messageReadPositions: new Map(),
     deletedRecordIds: new Set(),
   };
 }

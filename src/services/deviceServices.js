@@ -4,6 +4,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { deviceCrypto } from './crypto';
 import { getDeviceName } from './deviceName';
 import { createNetworkMonitor } from './network';
+import { openPhotoFiles } from './photos/photoFiles';
+import { devicePhotoPicker } from './photos/photoPicker';
 import { deviceSecureStore } from './secureStore';
 import { createSharing } from './sharing';
 import { createSocket } from './socket';
@@ -19,6 +21,8 @@ export function createDeviceServices({ apiUrl }) {
     storage: AsyncStorage,
     secureStore: deviceSecureStore,
     crypto: deviceCrypto,
+    photoPicker: devicePhotoPicker,
+    openPhotoFiles,
     sharing: createSharing(),
     DateTimePicker,
   };

@@ -5,6 +5,7 @@ import { createHttpAdapter } from '../../dev/inMemoryServer/httpAdapter';
 import { createSocketEmitter } from '../../dev/socketEmitter';
 import { createObservableValue } from '../../src/utils/observableValue';
 import { nodeCrypto } from './nodeCrypto';
+import { createTestPhotoServices } from './photoServices';
 import { TestDateTimePicker } from './TestDateTimePicker';
 
 function createMemorySecureStore() {
@@ -52,6 +53,7 @@ export function createTestDevice(server) {
     storage: { ...AsyncStorage },
     secureStore: createMemorySecureStore(),
     crypto: nodeCrypto,
+    ...createTestPhotoServices(),
     sharing: {
       shareMessage: jest.fn(async () => {}),
       sharePdf: jest.fn(async () => {}),

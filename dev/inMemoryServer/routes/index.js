@@ -6,6 +6,8 @@ import { diaryRoutes } from './diary';
 import { healthRoutes } from './health';
 import { inviteRoutes } from './invites';
 import { mealLogRoutes } from './mealLogs';
+import { messageRoutes, messageSocketHandlers } from './messages';
+import { photoRoutes } from './photos';
 import { profileRoutes } from './profiles';
 import { todayRoutes } from './today';
 
@@ -23,6 +25,8 @@ export const routes = {
   ...healthRoutes,
   ...inviteRoutes,
   ...mealLogRoutes,
+  ...messageRoutes,
+  ...photoRoutes,
   ...profileRoutes,
   ...todayRoutes,
 };
@@ -33,4 +37,4 @@ export const PUBLIC_ROUTES = ['GET /health', 'POST /auth/request', 'POST /auth/v
  * Handlers of the events that a client emits, by event name. A handler takes
  * `{ db, user, body, publishEvent }` and returns the acknowledgement.
  */
-export const socketHandlers = {};
+export const socketHandlers = messageSocketHandlers;
