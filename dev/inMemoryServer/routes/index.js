@@ -3,12 +3,14 @@ import { authRoutes } from './auth';
 import { caseloadRoutes } from './caseload';
 import { completionRoutes } from './completions';
 import { diaryRoutes } from './diary';
+import { exploreRoutes } from './explore';
 import { healthRoutes } from './health';
 import { inviteRoutes } from './invites';
 import { mealLogRoutes } from './mealLogs';
 import { messageRoutes, messageSocketHandlers } from './messages';
 import { photoRoutes } from './photos';
 import { profileRoutes } from './profiles';
+import { pushRoutes } from './push';
 import { todayRoutes } from './today';
 
 /**
@@ -22,12 +24,14 @@ export const routes = {
   ...caseloadRoutes,
   ...completionRoutes,
   ...diaryRoutes,
+  ...exploreRoutes,
   ...healthRoutes,
   ...inviteRoutes,
   ...mealLogRoutes,
   ...messageRoutes,
   ...photoRoutes,
   ...profileRoutes,
+  ...pushRoutes,
   ...todayRoutes,
 };
 
