@@ -4,6 +4,7 @@ import { createRateLimit } from '../access/rateLimit.js';
 import { requireRole } from '../access/requireRole.js';
 import { authenticateByPassword } from '../auth/credentials.js';
 import { hashSecret } from '../auth/secrets.js';
+import { consumeSignInCode } from '../auth/signInCodes.js';
 import { ApiError } from '../common/apiError.js';
 import { hasChanges } from '../common/changes.js';
 import { describeErrors, describeJsonBody, describeJsonResponse } from '../common/openApi.js';
@@ -42,14 +43,14 @@ const updateAccountRoute = createRoute({
 const setPasswordRoute = createRoute({
   operationId: 'setPassword',
   summary: 'Set or change the password, and sign out other devices',
-  description: `Requires currentPassword, or a sign-in in the last ${RECENT_SIGN_IN_MINUTES} minutes.`,
+  description: `Requires currentPassword, code, or a sign-in in the last ${RECENT_SIGN_IN_MINUTES} minutes.`,
   method: 'put',
   path: '/account/password',
   request: { body: describeJsonBody(passwordUpdateSchema) },
   responses: {
     204: { description: 'The password is set' },
     ...describeErrors({
-      403: 'incorrect_password, reauthentication_required',
+      403: 'incorrect_password, incorrect_code, reauthentication_required',
       429: 'rate_limited',
     }),
   },
@@ -68,7 +69,7 @@ const deleteAccountRoute = createRoute({
 
 function requireRecentSignIn(session, now) {
   if (now > addMinutes(session.createdAt, RECENT_SIGN_IN_MINUTES)) {
-    const message = `currentPassword or a sign-in in the last ${RECENT_SIGN_IN_MINUTES} minutes is required`;
+    const message = `currentPassword, code or a sign-in in the last ${RECENT_SIGN_IN_MINUTES} minutes is required`;
     throw new ApiError(403, 'reauthentication_required', message);
   }
 }
@@ -95,6 +96,15 @@ export function createAccountRoutes({ db, clock, realtime, trustedProxyCount }) 
     await refundAttempt();
   }
 
+  async function requireSignInCode(context, code) {
+    const { email } = context.var.user;
+    const { refundAttempt } = await passwordLimit.consumeAttempt(context, email);
+    if (!(await consumeSignInCode(db, { email, code, now: clock.now() }))) {
+      throw new ApiError(403, 'incorrect_code', 'code is incorrect, expired or already used');
+    }
+    await refundAttempt();
+  }
+
   routes.openapi(getAccountRoute, async (context) => {
     return context.json(await getAccount(context.var.user), 200);
   });
@@ -114,9 +124,11 @@ export function createAccountRoutes({ db, clock, realtime, trustedProxyCount }) 
 
   routes.openapi(setPasswordRoute, async (context) => {
     const { user, session } = context.var;
-    const { password, currentPassword } = context.req.valid('json');
+    const { password, currentPassword, code } = context.req.valid('json');
     if (currentPassword) {
       await requireCurrentPassword(context, currentPassword);
+    } else if (code) {
+      await requireSignInCode(context, code);
     } else {
       requireRecentSignIn(session, clock.now());
     }

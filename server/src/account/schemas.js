@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { signInCodeSchema } from '../auth/signInCodes.js';
 import { clinicSchema } from '../clinics/schemas.js';
 import { idSchema, optionalNameSchema } from '../common/fields.js';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../common/limits.js';
@@ -31,5 +32,6 @@ export const passwordUpdateSchema = z
   .object({
     password: z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
     currentPassword: enteredPasswordSchema.nullish(),
+    code: signInCodeSchema.nullish().describe('From POST /auth/request; counts as a new sign-in'),
   })
   .openapi('PasswordUpdate');

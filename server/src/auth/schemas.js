@@ -1,16 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { enteredPasswordSchema, userSchema } from '../account/schemas.js';
 import { emailSchema, optionalNameSchema } from '../common/fields.js';
-import { normalizeCode } from '../common/text.js';
-import { SIGN_IN_CODE_LENGTH } from './signInCodes.js';
-
-export const signInCodeSchema = z
-  .string()
-  .overwrite(normalizeCode)
-  .refine(
-    (code) => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code),
-    `must have ${SIGN_IN_CODE_LENGTH} digits`,
-  );
+import { signInCodeSchema } from './signInCodes.js';
 
 export const signInRequestSchema = z.object({ email: emailSchema }).openapi('SignInRequest');
 

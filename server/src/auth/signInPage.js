@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { html, raw } from 'hono/html';
-import { signInCodeSchema } from './schemas.js';
-import { SIGN_IN_CODE_TTL_MINUTES } from './signInCodes.js';
+import { SIGN_IN_CODE_TTL_MINUTES, signInCodeSchema } from './signInCodes.js';
 
 export const SIGN_IN_PAGE_PATH = '/sign-in';
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { hashSecret } from '../../src/auth/secrets.js';
 import { createFamilyClient, createSessionClient } from '../support/factories.js';
 import { getFailure, runInParallel } from '../support/responses.js';
-import { verifySignIn } from '../support/signIn.js';
+import { requestSignInCode, verifySignIn } from '../support/signIn.js';
 import { useTestServer } from '../support/testServer.js';
 
 const CURRENT_PASSWORD = 'the current passphrase';
@@ -56,6 +56,34 @@ describe('PUT /account/password', () => {
       expect(getFailure(response)).toEqual([403, expected]);
     },
   );
+
+  it('accepts an emailed code from an older session', async () => {
+    const client = await createClientWithPassword({ sessionAge: { days: 1 } });
+    const code = await requestSignInCode(server, client.user.email);
+
+    const response = await setPassword(client, { code });
+
+    expect(response.status).toBe(204);
+  });
+
+  it("refuses another account's code", async () => {
+    const client = await createClientWithPassword({ sessionAge: { days: 1 } });
+    const code = await requestSignInCode(server, 'other@example.org');
+
+    const response = await setPassword(client, { code });
+
+    expect(getFailure(response)).toEqual([403, 'incorrect_code']);
+  });
+
+  it('refuses a code that is already used', async () => {
+    const client = await createClientWithPassword({ sessionAge: { days: 1 } });
+    const code = await requestSignInCode(server, client.user.email);
+    await setPassword(client, { code });
+
+    const response = await setPassword(client, { code });
+
+    expect(getFailure(response)).toEqual([403, 'incorrect_code']);
+  });
 
   it('returns 429 after 10 incorrect values of currentPassword', async () => {
     const client = await createClientWithPassword({ sessionAge: { days: 1 } });
