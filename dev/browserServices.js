@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { deviceCrypto } from '../src/services/crypto';
 import { createSocket } from '../src/services/socket';
+import { noopAppSwitcherProtection } from './standIns/appSwitcherProtection';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
+import { browserLocalAuthentication } from './standIns/localAuthentication';
 import { browserNetworkMonitor } from './standIns/network';
 import { openBrowserPhotoFiles } from './standIns/photoFiles';
 import { browserPhotoPicker } from './standIns/photoPicker';
@@ -20,6 +22,8 @@ export function createBrowserServices({ apiUrl }) {
     storage: AsyncStorage,
     secureStore: browserSecureStore,
     crypto: deviceCrypto,
+    localAuthentication: browserLocalAuthentication,
+    appSwitcherProtection: noopAppSwitcherProtection,
     photoPicker: browserPhotoPicker,
     openPhotoFiles: openBrowserPhotoFiles,
     sharing: browserSharing,

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker from '@react-native-community/datetimepicker';
 
+import { deviceAppSwitcherProtection } from './appSwitcherProtection';
 import { deviceCrypto } from './crypto';
 import { getDeviceName } from './deviceName';
+import { deviceLocalAuthentication } from './localAuthentication';
 import { createNetworkMonitor } from './network';
 import { openPhotoFiles } from './photos/photoFiles';
 import { devicePhotoPicker } from './photos/photoPicker';
@@ -21,6 +23,8 @@ export function createDeviceServices({ apiUrl }) {
     storage: AsyncStorage,
     secureStore: deviceSecureStore,
     crypto: deviceCrypto,
+    localAuthentication: deviceLocalAuthentication,
+    appSwitcherProtection: deviceAppSwitcherProtection,
     photoPicker: devicePhotoPicker,
     openPhotoFiles,
     sharing: createSharing(),

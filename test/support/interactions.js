@@ -12,3 +12,7 @@ export function pressButton(name) {
 export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function setSwitch(name, isOn) {
+  await fireEventAsync(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+}

@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 
 import { createHttpAdapter } from '../../dev/inMemoryServer/httpAdapter';
 import { createSocketEmitter } from '../../dev/socketEmitter';
+import { noopAppSwitcherProtection } from '../../dev/standIns/appSwitcherProtection';
 import { createObservableValue } from '../../src/utils/observableValue';
 import { nodeCrypto } from './nodeCrypto';
 import { createTestPhotoServices } from './photoServices';
@@ -53,6 +54,9 @@ export function createTestDevice(server) {
     storage: { ...AsyncStorage },
     secureStore: createMemorySecureStore(),
     crypto: nodeCrypto,
+    // Without a passcode the app never locks.
+    localAuthentication: { hasPasscode: async () => false, authenticateUser: async () => false },
+    appSwitcherProtection: noopAppSwitcherProtection,
     ...createTestPhotoServices(),
     sharing: {
       shareMessage: jest.fn(async () => {}),
