@@ -7,6 +7,13 @@ import { findLatestTodayQuery, getTodayQueryKey } from '../services/cache/queryK
 import { deriveToday, mergeToday } from '../utils/todayData';
 import { useLocalWrites } from './useOutbox';
 
+export function getTodayQueryOptions(client, profileId, date) {
+  return {
+    queryKey: getTodayQueryKey(profileId, date),
+    queryFn: () => getToday(client, { profileId, date }),
+  };
+}
+
 /**
  * The query of GET /today, with this phone's writes merged into `data`. Until `date` has loaded,
  * also after an error, `data` is derived from the latest cached day and `isPlaceholderData` is true.
@@ -14,10 +21,7 @@ import { useLocalWrites } from './useOutbox';
 export function useToday(profileId, date) {
   const client = useApiClient();
   const queryCache = useQueryClient().getQueryCache();
-  const query = useQuery({
-    queryKey: getTodayQueryKey(profileId, date),
-    queryFn: () => getToday(client, { profileId, date }),
-  });
+  const query = useQuery(getTodayQueryOptions(client, profileId, date));
   const localWrites = useLocalWrites(profileId, query.dataUpdatedAt);
 
   const cachedToday =

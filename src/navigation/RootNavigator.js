@@ -6,6 +6,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { colors } from '../constants/theme';
 import { useActiveProfile } from '../context/ActiveProfileContext';
 import { useSession } from '../context/SessionContext';
+import { useNotificationCleanup } from '../hooks/useNotificationCleanup';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 import { AuthNavigator } from './AuthNavigator';
 import { ClinicianNavigator } from './ClinicianNavigator';
@@ -19,6 +20,7 @@ const NAVIGATION_THEME = {
 
 export function RootNavigator() {
   const { status, restoreSession } = useSession();
+  useNotificationCleanup();
 
   useEffect(() => {
     if (status !== 'loading') {

@@ -6,6 +6,8 @@ import { deviceCrypto } from './crypto';
 import { getDeviceName } from './deviceName';
 import { deviceLocalAuthentication } from './localAuthentication';
 import { createNetworkMonitor } from './network';
+import { devicePushService } from './notifications/pushService';
+import { createReminderScheduler } from './notifications/reminderScheduler';
 import { openPhotoFiles } from './photos/photoFiles';
 import { devicePhotoPicker } from './photos/photoPicker';
 import { deviceSecureStore } from './secureStore';
@@ -27,6 +29,8 @@ export function createDeviceServices({ apiUrl }) {
     appSwitcherProtection: deviceAppSwitcherProtection,
     photoPicker: devicePhotoPicker,
     openPhotoFiles,
+    push: devicePushService,
+    reminderScheduler: createReminderScheduler(),
     sharing: createSharing(),
     DateTimePicker,
   };

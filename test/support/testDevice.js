@@ -4,6 +4,8 @@ import { act } from '@testing-library/react-native';
 import { createHttpAdapter } from '../../dev/inMemoryServer/httpAdapter';
 import { createSocketEmitter } from '../../dev/socketEmitter';
 import { noopAppSwitcherProtection } from '../../dev/standIns/appSwitcherProtection';
+import { createFakePushService } from '../../dev/standIns/fakePushService';
+import { createFakeReminderScheduler } from '../../dev/standIns/fakeReminderScheduler';
 import { createObservableValue } from '../../src/utils/observableValue';
 import { nodeCrypto } from './nodeCrypto';
 import { createTestPhotoServices } from './photoServices';
@@ -58,6 +60,8 @@ export function createTestDevice(server) {
     localAuthentication: { hasPasscode: async () => false, authenticateUser: async () => false },
     appSwitcherProtection: noopAppSwitcherProtection,
     ...createTestPhotoServices(),
+    push: createFakePushService(),
+    reminderScheduler: createFakeReminderScheduler(),
     sharing: {
       shareMessage: jest.fn(async () => {}),
       sharePdf: jest.fn(async () => {}),

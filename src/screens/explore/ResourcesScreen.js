@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { RejectedItemsBanner } from '../../components/outbox/RejectedItemsBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ArchivedProfilesNotice } from '../../components/settings/ArchivedProfilesNotice';
 
 export function ResourcesScreen({ navigation }) {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function ResourcesScreen({ navigation }) {
       }
     >
       <ResourceLibrary>
+        <ArchivedProfilesNotice />
         <RejectedItemsBanner />
         <ConnectCard onPress={() => navigation.navigate('Connect')} />
       </ResourceLibrary>
