@@ -1,0 +1,49 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createPlan } from '../support/factories';
+import { pressButton, pressControl } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { createFamilyFixture } from '../support/testServer';
+
+jest.mock('../../src/screens/family/MealFormScreen', () => ({
+  MealFormScreen() {
+    throw new Error('injected render error');
+  },
+}));
+
+beforeEach(() => {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+it('appears after a render error', async () => {
+  await renderApp(createFamilyFixture());
+
+  await pressButton('Log meal');
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+});
+
+it('returns to Today on retry', async () => {
+  await renderApp(createFamilyFixture({ displayName: 'Maya' }));
+  await pressButton('Log meal');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Today with Maya')).toBeOnTheScreen();
+});
+
+it('sends an item that was pending before the render error', async () => {
+  const { server, user, profile } = createFamilyFixture();
+  createPlan(server, { profile, steps: [{ title: 'Set the table' }] });
+  const app = await renderApp({ server, user });
+  await screen.findByText('Set the table');
+  await app.goOffline();
+  await pressControl('checkbox', 'Set the table');
+  await pressButton('Log meal');
+  await screen.findByText('Something went wrong');
+
+  await app.goOnline();
+
+  await waitFor(() => expect(server.db.completions).toHaveLength(1));
+});
