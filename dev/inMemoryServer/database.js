@@ -19,6 +19,8 @@ export function createDatabase() {
     mealLogs: [],
     completions: [],
     diaryEntries: [],
+    weeks: [],
+    foodProgress: [],
     messages: [],
     messageReadPositions: new Map(),
     deletedRecordIds: new Set(),

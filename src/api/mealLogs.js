@@ -3,6 +3,16 @@
 
 /**
  * @param {ApiClient} client
+ * @param {{ id: string }} params
+ * @returns {Promise<components['schemas']['MealLog']>}
+ */
+export async function getMealLog(client, { id }) {
+  const response = await client.get(`/meal-logs/${id}`);
+  return response.data;
+}
+
+/**
+ * @param {ApiClient} client
  * @param {components['schemas']['MealLogRequest']} mealLog
  * @returns {Promise<components['schemas']['MealLog']>}
  */

@@ -1,11 +1,18 @@
+function attachPlanFood(plan, step) {
+  return { ...step, food: plan.foods.find((food) => food.foodId === step.foodId) ?? null };
+}
+
 /** Returns the steps of `plan` for an ISO `weekday`, each with its plan `food` (or null). */
 export function selectStepsForWeekday(plan, weekday) {
   return plan.steps
     .filter((step) => step.weekdays.includes(weekday))
-    .map((step) => ({
-      ...step,
-      food: plan.foods.find((food) => food.foodId === step.foodId) ?? null,
-    }));
+    .map((step) => attachPlanFood(plan, step));
+}
+
+/** Returns the step of `seriesId` with its plan `food`, or undefined when `plan` lacks it. */
+export function findStepOfSeries(plan, seriesId) {
+  const step = plan.steps.find((planStep) => planStep.seriesId === seriesId);
+  return step && attachPlanFood(plan, step);
 }
 
 /**

@@ -1,10 +1,13 @@
+import { getDiaryKind } from '../../../src/utils/diary';
+import { compareNewestFirst } from '../../../src/utils/mergeRecords';
 import { requireProfileAccess } from '../access';
+import { getPage } from '../pagination';
 import { upsertRecord } from '../records';
 
 function saveDiaryEntry(request) {
   const { db, user, params, body } = request;
   const profile = requireProfileAccess(db, user, body.profileId);
-  const kind = profile.subjectType === 'self' ? 'selfMood' : 'caregiverStress';
+  const kind = getDiaryKind(profile.subjectType);
 
   return upsertRecord(request, {
     table: db.diaryEntries,
@@ -16,6 +19,16 @@ function saveDiaryEntry(request) {
   });
 }
 
+function listDiaryEntries({ db, user, query }) {
+  requireProfileAccess(db, user, query.profileId);
+  const entries = db.diaryEntries
+    .filter(({ profileId }) => profileId === query.profileId)
+    .filter(({ createdBy }) => user.role === 'clinician' || createdBy === user.id)
+    .sort(compareNewestFirst);
+  return { status: 200, body: getPage(entries, query) };
+}
+
 export const diaryRoutes = {
+  'GET /diary': listDiaryEntries,
   'PUT /diary/{date}': saveDiaryEntry,
 };

@@ -4,7 +4,9 @@ import { caseloadRoutes } from './caseload';
 import { completionRoutes } from './completions';
 import { diaryRoutes } from './diary';
 import { exploreRoutes } from './explore';
+import { foodProgressRoutes } from './foodProgress';
 import { healthRoutes } from './health';
+import { historyRoutes } from './history';
 import { inviteRoutes } from './invites';
 import { mealLogRoutes } from './mealLogs';
 import { messageRoutes, messageSocketHandlers } from './messages';
@@ -12,6 +14,7 @@ import { photoRoutes } from './photos';
 import { profileRoutes } from './profiles';
 import { pushRoutes } from './push';
 import { todayRoutes } from './today';
+import { weekRoutes } from './week';
 
 /**
  * Handlers by method and OpenAPI path. A handler takes
@@ -25,7 +28,9 @@ export const routes = {
   ...completionRoutes,
   ...diaryRoutes,
   ...exploreRoutes,
+  ...foodProgressRoutes,
   ...healthRoutes,
+  ...historyRoutes,
   ...inviteRoutes,
   ...mealLogRoutes,
   ...messageRoutes,
@@ -33,6 +38,7 @@ export const routes = {
   ...profileRoutes,
   ...pushRoutes,
   ...todayRoutes,
+  ...weekRoutes,
 };
 
 export const PUBLIC_ROUTES = ['GET /health', 'POST /auth/request', 'POST /auth/verify'];

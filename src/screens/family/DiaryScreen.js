@@ -1,5 +1,95 @@
-import { Screen } from '../../components/Screen';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-export function DiaryScreen() {
-  return <Screen />;
+import { Card } from '../../components/Card';
+import { DiarySaveDialog } from '../../components/diary/DiarySaveDialog';
+import { DiarySyncBanner } from '../../components/diary/DiarySyncBanner';
+import { DiaryTagsCard } from '../../components/diary/DiaryTagsCard';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
+import { FormError } from '../../components/FormError';
+import { IconText } from '../../components/IconText';
+import { NoteCard } from '../../components/NoteCard';
+import { ScorePicker } from '../../components/ScorePicker';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SubmitButton } from '../../components/SubmitButton';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDiaryForm } from '../../hooks/useDiaryForm';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatFullDate } from '../../utils/dateLabels';
+import { getDiaryKind } from '../../utils/diary';
+import { joinDetails } from '../../utils/text';
+
+/** Writes or edits the user's own diary entry of `route.params.date`. */
+export function DiaryScreen({ route }) {
+  const { t } = useTranslation();
+  const { date } = route.params;
+  const isOnline = useIsOnline();
+  const diaryForm = useDiaryForm(date);
+  const { control, profile, unconfirmedTarget } = diaryForm;
+  // Without the delay, a save would show the pending banner during the closing animation.
+  const entry = useDebouncedValue(diaryForm.entry);
+  const kind = getDiaryKind(profile.subjectType);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('diary.title')}
+          subtitle={joinDetails(
+            t('common.forProfile', { name: profile.displayName }),
+            formatFullDate(date),
+          )}
+        />
+      }
+      actions={
+        <>
+          <FormError control={control} />
+          <SubmitButton
+            control={control}
+            label={entry ? t('common.saveChanges') : t('common.save')}
+            onPress={diaryForm.submitForm}
+          />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        <DiarySyncBanner entry={entry} />
+        <Card>
+          <Controller
+            control={control}
+            name="score"
+            render={({ field, fieldState }) => (
+              <ScorePicker
+                label={t(`diary.scoreQuestion.${kind}`)}
+                scale={kind}
+                value={field.value}
+                errorMessage={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </Card>
+        <DiaryTagsCard control={control} kind={kind} />
+        <NoteCard control={control}>
+          <IconText icon="visibility">
+            {profile.members.length > 1
+              ? t('diary.readers.careTeamOnly')
+              : t('diary.readers.careTeam')}
+          </IconText>
+          {!isOnline && !entry && <IconText icon="cloud-off">{t('diary.offlineNotice')}</IconText>}
+        </NoteCard>
+      </ScreenScrollView>
+      <DiscardChangesDialog control={control} />
+      {unconfirmedTarget && (
+        <DiarySaveDialog
+          saveTarget={unconfirmedTarget}
+          openedDate={date}
+          onConfirm={diaryForm.confirmSave}
+          onCancel={diaryForm.cancelSave}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -14,12 +14,12 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useToday } from '../../hooks/useToday';
 import { shiftDate } from '../../utils/entryDates';
 
-/** Records steps and meals for one of the last seven days. */
-export function EarlierDayScreen({ navigation }) {
+/** Records steps and meals for one of the last seven days: `route.params.date`, or yesterday. */
+export function EarlierDayScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { profile } = useActiveProfile();
   const currentDate = useCurrentDate();
-  const [date, setDate] = useState(() => shiftDate(currentDate, -1));
+  const [date, setDate] = useState(() => route.params?.date ?? shiftDate(currentDate, -1));
   const dayQuery = useToday(profile.id, date);
   const day = dayQuery.data;
 

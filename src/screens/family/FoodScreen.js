@@ -1,5 +1,37 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function FoodScreen() {
-  return <Screen />;
+import { FoodChainCard } from '../../components/foods/FoodChainCard';
+import { FoodLevelCard } from '../../components/foods/FoodLevelCard';
+import { RecentOffersCard } from '../../components/foods/RecentOffersCard';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useFoodProgress } from '../../hooks/useFoodProgress';
+import { describeFoodStatus } from '../../utils/progressLabels';
+
+/** One food's progress, for a member or a clinician. */
+export function FoodScreen({ route }) {
+  const { t } = useTranslation();
+  const { profileId, foodId } = route.params;
+  const query = useFoodProgress(profileId, foodId);
+  const food = query.data;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={food?.name ?? t('foods.detail.title')}
+          subtitle={food && describeFoodStatus(food)}
+        />
+      }
+    >
+      <ScreenScrollView onRefresh={query.refetch}>
+        {!food && <QueryFallback query={query} errorTitle={t('foods.detail.loadError')} />}
+        {food && <FoodLevelCard food={food} />}
+        {food?.chain.length > 0 && <FoodChainCard profileId={profileId} food={food} />}
+        {food?.recentOffers.length > 0 && <RecentOffersCard offers={food.recentOffers} />}
+      </ScreenScrollView>
+    </Screen>
+  );
 }

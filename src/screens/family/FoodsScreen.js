@@ -1,5 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { FoodProgressList } from '../../components/foods/FoodProgressList';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useActiveProfile } from '../../context/ActiveProfileContext';
 
 export function FoodsScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const { profile } = useActiveProfile();
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('foods.title')}
+          subtitle={t('common.forProfile', { name: profile.displayName })}
+        />
+      }
+    >
+      <FoodProgressList profileId={profile.id} />
+    </Screen>
+  );
 }

@@ -1,5 +1,66 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function HistoryScreen() {
-  return <Screen />;
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FamilyDayCard } from '../../components/history/FamilyDayCard';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenList } from '../../components/ScreenList';
+import { useActiveProfile } from '../../context/ActiveProfileContext';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useHistory } from '../../hooks/useHistory';
+import { useToday } from '../../hooks/useToday';
+import { hasEntries } from '../../utils/history';
+
+export function HistoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { profile } = useActiveProfile();
+  const currentDate = useCurrentDate();
+  const { query, days } = useHistory(profile.id);
+  const plan = useToday(profile.id, currentDate).data?.plan;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('history.title')}
+          subtitle={t('common.forProfile', { name: profile.displayName })}
+          trailing={
+            <IconButton
+              icon="edit-calendar"
+              label={t('today.earlierDay.action')}
+              onPress={() => navigation.navigate('EarlierDay')}
+            />
+          }
+        />
+      }
+    >
+      <ScreenList
+        query={query}
+        data={days.filter(hasEntries)}
+        initialNumToRender={3}
+        keyExtractor={(day) => day.date}
+        renderItem={({ item: day }) => (
+          <FamilyDayCard day={day} plan={plan} currentDate={currentDate} />
+        )}
+        errorTitle={t('history.loadError.family')}
+        emptyState={
+          <EmptyState
+            icon="history"
+            title={t('history.empty.family.title')}
+            message={t('history.empty.family.message')}
+          >
+            <Button
+              isCompact
+              variant="tonal"
+              icon="restaurant"
+              label={t('today.logMeal')}
+              onPress={() => navigation.navigate('MealForm', { date: currentDate })}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
 }

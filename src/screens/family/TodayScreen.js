@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { DiaryCard } from '../../components/diary/DiaryCard';
 import { EmptyState } from '../../components/EmptyState';
 import { RejectedItemsBanner } from '../../components/outbox/RejectedItemsBanner';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -20,6 +21,10 @@ export function TodayScreen({ navigation }) {
   const todayQuery = useToday(profile.id, date);
   const day = todayQuery.data;
 
+  function openDiary() {
+    navigation.navigate('Diary', { date });
+  }
+
   return (
     <Screen>
       <ScreenScrollView onRefresh={todayQuery.refetch}>
@@ -27,7 +32,7 @@ export function TodayScreen({ navigation }) {
           profile={profile}
           date={date}
           onLogMealPress={() => navigation.navigate('MealForm', { date })}
-          onDiaryPress={() => navigation.navigate('Diary', { date })}
+          onDiaryPress={openDiary}
         />
         <RejectedItemsBanner />
         {!day && <QueryFallback query={todayQuery} errorTitle={t('today.loadError')} />}
@@ -50,6 +55,7 @@ export function TodayScreen({ navigation }) {
         {day && (
           <>
             <MealLogsCard title={t('today.loggedToday')} mealLogs={day.mealLogs} />
+            {day.diaryEntry && <DiaryCard entry={day.diaryEntry} onPress={openDiary} />}
             <Button
               isCompact
               variant="text"

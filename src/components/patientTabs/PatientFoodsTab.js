@@ -1,0 +1,5 @@
+import { FoodProgressList } from '../foods/FoodProgressList';
+
+export function PatientFoodsTab({ profile }) {
+  return <FoodProgressList hasTargetTags profileId={profile.id} />;
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useLocalWrites } from '../../hooks/useOutbox';
+import { countLocalWeekEntries } from '../../utils/week';
+import { Banner } from '../Banner';
+
+/** Says how many of this phone's entries the response of `weekQuery` does not include. */
+export function LocalEntriesBanner({ profileId, weekQuery }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const localWrites = useLocalWrites(profileId, weekQuery.dataUpdatedAt);
+  const entryCount = countLocalWeekEntries(weekQuery.data, localWrites);
+
+  if (entryCount === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="cloud-off"
+      message={t('week.uncounted', { count: entryCount })}
+      onPress={() => navigation.navigate('Outbox')}
+    />
+  );
+}
