@@ -33,27 +33,27 @@ export function createCaseloadReader({ db, clock }) {
   const { listPracticeOfProfiles } = createPracticeQueries(db);
 
   async function addReviewReasons(user, ranges) {
-    const [unreadCounts, diaryEntries, reachedFoods] = await Promise.all([
-      countUnreadMessages(db, user),
-      queries.listFlaggedDiaryEntries(ranges),
+    const [reachedFoods, lastLogDates, flaggedDiaries, unreadCounts] = await Promise.all([
       queries.listReachedFoods(ranges),
+      queries.listLastLogDates(ranges),
+      queries.listFlaggedDiaries(ranges),
+      countUnreadMessages(db, user),
     ]);
-    const getDiaryEntries = groupRows(diaryEntries, 'profileId');
     const getReachedFoods = groupRows(reachedFoods, 'profileId');
+    const getFlaggedDiaries = groupRows(flaggedDiaries, 'profileId');
+    const lastLogDateByProfileId = new Map(lastLogDates.map((row) => [row.profileId, row.date]));
 
-    return ranges.map((range) => {
-      const { profile, startDate, endDate } = range;
-      const unreadCount = unreadCounts.get(profile.id) ?? 0;
-      const reviewReasons = listReviewReasons({
+    return ranges.map(({ profile, startDate, endDate }) => {
+      const facts = {
         profile,
-        today: endDate,
-        unreadCount,
-        flaggedDiaryEntries: getDiaryEntries(profile.id).filter(
-          ({ date }) => date >= startDate && date <= endDate,
-        ),
+        startDate,
+        endDate,
+        lastLogDate: lastLogDateByProfileId.get(profile.id),
+        unreadCount: unreadCounts.get(profile.id) ?? 0,
+        flaggedDiaries: getFlaggedDiaries(profile.id),
         reachedFoods: getReachedFoods(profile.id).map((row) => row.food),
-      });
-      return { ...range, unreadCount, reviewReasons };
+      };
+      return { reviewReasons: listReviewReasons(facts), ...facts };
     });
   }
 
@@ -64,15 +64,16 @@ export function createCaseloadReader({ db, clock }) {
     ]);
     const getLogDates = groupRows(logDates, 'profileId');
 
-    return rows.map(({ profile, startDate, endDate, unreadCount, reviewReasons }, index) => ({
-      ...profile,
-      today: endDate,
-      unreadCount,
-      reviewReasons,
+    return rows.map((row, index) => ({
+      ...row.profile,
+      today: row.endDate,
+      lastLogDate: row.lastLogDate,
+      unreadCount: row.unreadCount,
+      reviewReasons: row.reviewReasons,
       practice: summarizePractice(practiceLists[index]),
-      activity: listDates(startDate, endDate).map((date) => ({
+      activity: listDates(row.startDate, row.endDate).map((date) => ({
         date,
-        hasLog: getLogDates(profile.id).some((row) => row.date === date),
+        hasLog: getLogDates(row.profile.id).some((log) => log.date === date),
       })),
     }));
   }

@@ -16,14 +16,9 @@ import { matchProfileIds, mergeRanges, START_DATE } from '../progress/placeholde
 import { MAX_LOW_MOOD_SCORE, MIN_HIGH_STRESS_SCORE, TARGET_OFFER_COUNT } from './reviewReasons.js';
 
 // A log is a meal or a completion. A diary entry is not.
+const LOG_TABLES = [mealLogs, completions];
 
 function selectProfiles(db) {
-  const selectLastDate = (table) =>
-    db
-      .select({ date: max(table.date) })
-      .from(table)
-      .where(and(eq(table.profileId, profiles.id), isNull(table.deletedAt)));
-
   return db
     .select({
       id: profiles.id,
@@ -34,7 +29,6 @@ function selectProfiles(db) {
       timeZone: profiles.timeZone,
       activatedDate: profiles.activatedDate,
       activePlanVersion: plans.version,
-      lastLogDate: sql`greatest(${selectLastDate(mealLogs)}, ${selectLastDate(completions)})`,
     })
     .from(profileClinicians)
     .innerJoin(profiles, eq(profiles.id, profileClinicians.profileId))
@@ -42,10 +36,11 @@ function selectProfiles(db) {
     .where(eq(profileClinicians.userId, sql.placeholder('clinicianId')));
 }
 
-function selectFlaggedDiaryEntries(db) {
+/** Selects each current member's dates of high stress or low mood. */
+function selectFlaggedDiaries(db) {
   const { profileId, createdBy, date, kind, score } = diaryEntries;
   return db
-    .select({ profileId, createdBy, date, kind })
+    .select({ profileId, kind, dates: sql`json_agg(${date})` })
     .from(diaryEntries)
     .innerJoin(
       profileMembers,
@@ -60,7 +55,8 @@ function selectFlaggedDiaryEntries(db) {
           and(eq(kind, 'selfMood'), lte(score, MAX_LOW_MOOD_SCORE)),
         ),
       ),
-    );
+    )
+    .groupBy(profileId, createdBy, kind);
 }
 
 function selectReachedFoods(db) {
@@ -89,29 +85,44 @@ function selectReachedFoods(db) {
     .orderBy(planFoods.order);
 }
 
+function selectLastLogDates(db) {
+  const lastDates = LOG_TABLES.map((table) =>
+    db
+      .select({ date: max(table.date) })
+      .from(table)
+      .where(and(eq(table.profileId, profiles.id), isNull(table.deletedAt))),
+  );
+  return db
+    .select({ profileId: profiles.id, date: sql`greatest(${sql.join(lastDates, sql`, `)})` })
+    .from(profiles)
+    .where(matchProfileIds(profiles.id));
+}
+
 function selectLogDates(db) {
-  const selectDates = (table) =>
+  const logDates = LOG_TABLES.map((table) =>
     db
       .select({ profileId: table.profileId, date: table.date })
       .from(table)
       .where(
         and(matchProfileIds(table.profileId), gte(table.date, START_DATE), isNull(table.deletedAt)),
-      );
-
-  return union(selectDates(mealLogs), selectDates(completions));
+      ),
+  );
+  return union(...logDates);
 }
 
 /** Each query is one statement for any number of profiles. */
 export function createCaseloadQueries(db) {
   const profilesQuery = selectProfiles(db).prepare('caseload_profiles');
-  const diaryQuery = selectFlaggedDiaryEntries(db).prepare('caseload_flagged_diary_entries');
+  const diaryQuery = selectFlaggedDiaries(db).prepare('caseload_flagged_diaries');
   const reachedFoodsQuery = selectReachedFoods(db).prepare('caseload_reached_foods');
+  const lastLogDatesQuery = selectLastLogDates(db).prepare('caseload_last_log_dates');
   const logDatesQuery = selectLogDates(db).prepare('caseload_log_dates');
 
   return {
     listProfiles: (clinicianId) => profilesQuery.execute({ clinicianId }),
-    listFlaggedDiaryEntries: (ranges) => diaryQuery.execute(mergeRanges(ranges)),
+    listFlaggedDiaries: (ranges) => diaryQuery.execute(mergeRanges(ranges)),
     listReachedFoods: (ranges) => reachedFoodsQuery.execute(mergeRanges(ranges)),
+    listLastLogDates: (ranges) => lastLogDatesQuery.execute(mergeRanges(ranges)),
     listLogDates: (ranges) => logDatesQuery.execute(mergeRanges(ranges)),
   };
 }

@@ -1,5 +1,4 @@
 import { countDaysBetween } from '../common/dates.js';
-import { listGroups } from '../progress/aggregates.js';
 
 const NO_LOG_THRESHOLD_DAYS = 4;
 const DIARY_THRESHOLD_DAYS = 3;
@@ -7,16 +6,19 @@ export const MIN_HIGH_STRESS_SCORE = 4;
 export const MAX_LOW_MOOD_SCORE = 2;
 export const TARGET_OFFER_COUNT = 3;
 
-/** Returns the highest number of days that any one member has in `entries`. */
-function countDaysOfOneMember(entries, kind) {
-  const entriesOfKind = entries.filter((entry) => entry.kind === kind);
-  return Math.max(0, ...listGroups(entriesOfKind, 'createdBy').map((group) => group.length));
+/** Returns the highest number of flagged days that any one member has in the date range. */
+function countFlaggedDays({ flaggedDiaries, startDate, endDate }, kind) {
+  const dayCounts = flaggedDiaries
+    .filter((diary) => diary.kind === kind)
+    .map(({ dates }) => dates.filter((date) => date >= startDate && date <= endDate).length);
+  return Math.max(0, ...dayCounts);
 }
 
-function listEntryReasons({ profile, today, flaggedDiaryEntries, reachedFoods }) {
-  const noLogDayCount = countDaysBetween(profile.lastLogDate ?? profile.activatedDate, today);
-  const stressDayCount = countDaysOfOneMember(flaggedDiaryEntries, 'caregiverStress');
-  const moodDayCount = countDaysOfOneMember(flaggedDiaryEntries, 'selfMood');
+function listEntryReasons(facts) {
+  const { profile, endDate, lastLogDate, reachedFoods } = facts;
+  const noLogDayCount = countDaysBetween(lastLogDate ?? profile.activatedDate, endDate);
+  const stressDayCount = countFlaggedDays(facts, 'caregiverStress');
+  const moodDayCount = countFlaggedDays(facts, 'selfMood');
   return [
     noLogDayCount >= NO_LOG_THRESHOLD_DAYS && { type: 'noRecentLog', dayCount: noLogDayCount },
     stressDayCount >= DIARY_THRESHOLD_DAYS && { type: 'highStress', dayCount: stressDayCount },
@@ -27,7 +29,7 @@ function listEntryReasons({ profile, today, flaggedDiaryEntries, reachedFoods })
 
 /**
  * An archived profile has no reasons, and an invited one has no member who could write entries.
- * `flaggedDiaryEntries` are the last 7 days' entries with high stress or low mood.
+ * `facts.startDate` to `facts.endDate` are the last 7 days in the profile's time zone.
  */
 export function listReviewReasons(facts) {
   const { profile, unreadCount } = facts;

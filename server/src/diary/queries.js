@@ -3,6 +3,11 @@ import { diaryEntries, users } from '../db/schema/index.js';
 import { matchProfileRange } from '../progress/placeholders.js';
 
 function selectEntries(db, condition) {
+  // With a join, the planner scans all users for a week of entries.
+  const authorName = db
+    .select({ name: users.name })
+    .from(users)
+    .where(eq(users.id, diaryEntries.createdBy));
   return db
     .select({
       id: diaryEntries.id,
@@ -13,11 +18,10 @@ function selectEntries(db, condition) {
       tags: diaryEntries.tags,
       note: diaryEntries.note,
       createdBy: diaryEntries.createdBy,
-      authorName: users.name,
+      authorName: sql`${authorName}`,
       recordedAt: diaryEntries.recordedAt,
     })
     .from(diaryEntries)
-    .leftJoin(users, eq(users.id, diaryEntries.createdBy))
     .where(condition)
     .orderBy(desc(diaryEntries.date), desc(diaryEntries.id));
 }

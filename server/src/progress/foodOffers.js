@@ -72,6 +72,6 @@ export function selectLatestFoodOffers(db, foodId, offerCount) {
   const candidates = unionAll(
     limitToLatest(selectMealOffers(db, foodId), offerCount),
     limitToLatest(selectPracticeOffers(db, foodId), offerCount),
-  );
-  return limitToLatest(candidates, offerCount).as('latest_offers');
+  ).as('candidates');
+  return limitToLatest(db.select().from(candidates), offerCount).as('latest_offers');
 }

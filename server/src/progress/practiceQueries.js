@@ -1,9 +1,8 @@
 import { and, between, eq, gte, isNotNull, isNull, lte, max, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { collectJsonArray, selectJsonObject } from '../db/json.js';
-import { completions, foods, plans, planSteps } from '../db/schema/index.js';
-import { groupRows } from './aggregates.js';
-import { END_DATE, matchProfileIds, mergeRanges, START_DATE } from './placeholders.js';
+import { completions, foods, plans, planSteps, profiles } from '../db/schema/index.js';
+import { END_DATE, matchProfileIds, mergeRanges, PROFILE_ID, START_DATE } from './placeholders.js';
 import { listScheduledPractice } from './scheduledPractice.js';
 
 function selectPracticeSteps(condition) {
@@ -26,22 +25,15 @@ function selectPlans(db) {
     .select({ version: max(earlierPlans.version) })
     .from(earlierPlans)
     .where(
-      and(eq(earlierPlans.profileId, plans.profileId), lte(earlierPlans.effectiveDate, START_DATE)),
+      and(eq(earlierPlans.profileId, profiles.id), lte(earlierPlans.effectiveDate, START_DATE)),
     );
-  const practiceSteps = selectPracticeSteps(eq(planSteps.planId, plans.id)).orderBy(
-    planSteps.order,
-  );
+  const steps = selectPracticeSteps(eq(planSteps.planId, plans.id)).orderBy(planSteps.order);
 
-  return db
-    .select({
-      profileId: plans.profileId,
-      effectiveDate: plans.effectiveDate,
-      steps: collectJsonArray(practiceSteps),
-    })
+  return selectJsonObject({ effectiveDate: plans.effectiveDate, steps: collectJsonArray(steps) })
     .from(plans)
     .where(
       and(
-        matchProfileIds(plans.profileId),
+        eq(plans.profileId, profiles.id),
         lte(plans.effectiveDate, END_DATE),
         gte(plans.version, sql`coalesce(${versionOnStartDate}, 0)`),
       ),
@@ -49,18 +41,16 @@ function selectPlans(db) {
     .orderBy(plans.version);
 }
 
-function selectPracticeCompletions(db) {
-  return db
-    .select({
-      profileId: completions.profileId,
-      date: completions.date,
-      state: completions.state,
-      step: sql`${selectPracticeSteps(eq(planSteps.id, completions.stepId))}`,
-    })
+function selectCompletions() {
+  return selectJsonObject({
+    date: completions.date,
+    state: completions.state,
+    step: selectPracticeSteps(eq(planSteps.id, completions.stepId)),
+  })
     .from(completions)
     .where(
       and(
-        matchProfileIds(completions.profileId),
+        eq(completions.profileId, profiles.id),
         between(completions.date, START_DATE, END_DATE),
         isNotNull(completions.practiceFoodId),
         isNull(completions.deletedAt),
@@ -69,34 +59,39 @@ function selectPracticeCompletions(db) {
     .orderBy(completions.createdAt);
 }
 
+function selectPracticeRecords(db, profileCondition) {
+  return db
+    .select({
+      profileId: profiles.id,
+      activatedDate: profiles.activatedDate,
+      plans: collectJsonArray(selectPlans(db)),
+      completions: collectJsonArray(selectCompletions()),
+    })
+    .from(profiles)
+    .where(profileCondition);
+}
+
 export function createPracticeQueries(db) {
-  const plansQuery = selectPlans(db).prepare('practice_plans');
-  const completionsQuery = selectPracticeCompletions(db).prepare('practice_completions');
+  // PostgreSQL replans the array form on every execution when the array has one element.
+  const profileQuery = selectPracticeRecords(db, eq(profiles.id, PROFILE_ID)).prepare(
+    'practice_of_profile',
+  );
+  const profilesQuery = selectPracticeRecords(db, matchProfileIds(profiles.id)).prepare(
+    'practice_of_profiles',
+  );
 
-  /** Returns the scheduled practice of each `{ profile, startDate, endDate }` in two statements. */
-  async function listPracticeOfProfiles(ranges) {
-    const parameters = mergeRanges(ranges);
-    const [planRows, completionRows] = await Promise.all([
-      plansQuery.execute(parameters),
-      completionsQuery.execute(parameters),
-    ]);
-    const getPlans = groupRows(planRows, 'profileId');
-    const getCompletions = groupRows(completionRows, 'profileId');
-
-    return ranges.map(({ profile, startDate, endDate }) =>
-      listScheduledPractice({
-        startDate,
-        endDate,
-        activatedDate: profile.activatedDate,
-        plans: getPlans(profile.id),
-        completions: getCompletions(profile.id),
-      }),
-    );
+  async function listPractice({ profileId, startDate, endDate }) {
+    const [records] = await profileQuery.execute({ profileId, startDate, endDate });
+    return listScheduledPractice({ startDate, endDate, ...records });
   }
 
-  async function listPractice(profile, { startDate, endDate }) {
-    const [scheduledPractice] = await listPracticeOfProfiles([{ profile, startDate, endDate }]);
-    return scheduledPractice;
+  /** Returns the scheduled practice of each `{ profile, startDate, endDate }` in one statement. */
+  async function listPracticeOfProfiles(ranges) {
+    const rows = await profilesQuery.execute(mergeRanges(ranges));
+    const recordsByProfileId = new Map(rows.map((row) => [row.profileId, row]));
+    return ranges.map(({ profile, startDate, endDate }) =>
+      listScheduledPractice({ startDate, endDate, ...recordsByProfileId.get(profile.id) }),
+    );
   }
 
   return { listPractice, listPracticeOfProfiles };

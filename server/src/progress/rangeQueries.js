@@ -65,7 +65,7 @@ export function createRangeQueries(db) {
     const range = { profileId: profile.id, startDate, endDate };
     const baselineRange = { ...range, startDate: baselineDate };
     const [scheduledPractice, meals, offeredFoods, diaryEntries] = await Promise.all([
-      practiceQueries.listPractice(profile, range),
+      practiceQueries.listPractice(range),
       mealsQuery.execute(baselineRange),
       offeredFoodsQuery.execute(baselineRange),
       diaryQueries.listEntriesInRange({ ...range, authorId: getReadableAuthorId(user) }),

@@ -106,6 +106,30 @@ describe('GET /caseload reviewReasons', () => {
     expect(await listReasons(patient)).toEqual([]);
   });
 
+  it('ignores the diary of a member who deleted their account', async () => {
+    const patient = await createNewPatient();
+    const secondMember = await addMember(server, patient.profile);
+    await createDiaryEntries(secondMember, patient.profile, {
+      '2027-01-11': 5,
+      '2027-01-12': 5,
+      '2027-01-13': 5,
+    });
+
+    await secondMember.delete('/account');
+
+    expect(await listReasons(patient)).toEqual([]);
+  });
+
+  it('ignores a deleted meal among the last 3 offers', async () => {
+    const patient = await createNewPatient();
+    await logLevels(patient, 'Carrot', { '2027-01-10': 3, '2027-01-11': 3, '2027-01-12': 3 });
+    const [mealLog] = await logLevels(patient, 'Carrot', { '2027-01-13': 0 });
+
+    await patient.family.delete(`/meal-logs/${mealLog.id}`);
+
+    expect(await listReasons(patient)).toMatchObject([{ type: 'targetReached' }]);
+  });
+
   it('has targetReached when the last 3 offers from meals and practice reach the target', async () => {
     const patient = await createNewPatient();
     await logLevels(patient, 'Carrot', { '2026-10-01': 0, '2026-11-05': 3, '2027-01-12': 5 });

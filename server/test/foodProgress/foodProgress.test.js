@@ -1,8 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { addMember } from '../support/factories.js';
 import { listAllPages } from '../support/pages.js';
 import { completeStep, createPatient, logLevels } from '../support/progressFactories.js';
-import { buildPlanFood, createFood, publishPlan, saveDraft } from '../support/recordFactories.js';
+import {
+  buildPlanFood,
+  createFood,
+  createMealLog,
+  publishPlan,
+  saveDraft,
+} from '../support/recordFactories.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -93,6 +100,18 @@ describe('GET /food-progress', () => {
     const foods = await listFoods(patient);
 
     expect(foods).toMatchObject([{ offerCount: 1, bestLevel: 1 }]);
+  });
+
+  it('counts no offer from a meal whose delete arrived before its first write', async () => {
+    const patient = await createPatient(server);
+    const { family, profile, food } = patient;
+    const id = randomUUID();
+    await family.delete(`/meal-logs/${id}`);
+    await createMealLog(family, profile, { id, foods: [{ foodId: food.id, level: 5 }] });
+
+    const foods = await listFoods(patient);
+
+    expect(foods).toMatchObject([{ offerCount: 0 }]);
   });
 
   it('returns null levels for a plan food without an offer', async () => {
