@@ -11,8 +11,10 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 
 import './src/locales';
 import { paperTheme } from './src/constants/theme';
+import { AppLockProvider } from './src/context/AppLockContext';
 import { DataProviders } from './src/context/DataProviders';
 import { SnackbarProvider } from './src/context/SnackbarContext';
+import { AppLockGate } from './src/navigation/AppLockGate';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
 const FONTS = { Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold, ...MaterialIcons.font };
@@ -31,11 +33,15 @@ export function App({ services }) {
         <KeyboardProvider>
           <StatusBar style="dark" />
           <DataProviders services={services}>
-            <PaperProvider theme={paperTheme}>
-              <SnackbarProvider>
-                <RootNavigator />
-              </SnackbarProvider>
-            </PaperProvider>
+            <AppLockProvider>
+              <PaperProvider theme={paperTheme}>
+                <AppLockGate>
+                  <SnackbarProvider>
+                    <RootNavigator />
+                  </SnackbarProvider>
+                </AppLockGate>
+              </PaperProvider>
+            </AppLockProvider>
           </DataProviders>
         </KeyboardProvider>
       </SafeAreaProvider>
