@@ -1,5 +1,7 @@
+import * as accountApi from '../../api/account';
 import * as authApi from '../../api/auth';
 import { createApiClient } from '../../api/client';
+import { classifyFailure } from '../../api/errors';
 import { createMutex } from '../../utils/mutex';
 import { createObservableValue } from '../../utils/observableValue';
 import { getMeQueryOptions } from '../cache/meQuery';
@@ -14,6 +16,15 @@ const INITIAL_STATE = {
   isExpired: false,
   signInEmail: null,
 };
+
+async function isTokenRevoked(client) {
+  try {
+    await accountApi.getMe(client);
+    return false;
+  } catch (error) {
+    return classifyFailure(error) === 'unauthenticated';
+  }
+}
 
 /** The session's state machine. Its transitions run one at a time. */
 export function createSessionManager({ services, queryClient }) {
@@ -107,6 +118,22 @@ export function createSessionManager({ services, queryClient }) {
     return clearSession();
   }
 
+  async function deleteAccount() {
+    // Not the scope's client: the deletion expires the session, which aborts that one's requests.
+    const { token } = lastUserScope;
+    const client = createApiClient({ ...clientOptions, token, onUnauthenticated: expireSession });
+    try {
+      await accountApi.deleteAccount(client);
+    } catch (error) {
+      // The server may have deleted the account before the response was lost.
+      const isDeleted = classifyFailure(error) === 'transient' && (await isTokenRevoked(client));
+      if (!isDeleted) {
+        throw error;
+      }
+    }
+    await clearSession();
+  }
+
   return {
     getState: state.getValue,
     subscribe: state.subscribe,
@@ -117,7 +144,7 @@ export function createSessionManager({ services, queryClient }) {
       verifySignInCode: (code) => signIn({ email: state.getValue().signInEmail, code }),
       signInWithPassword: ({ email, password }) => signIn({ email, password }),
       signOut,
-      clearSession,
+      deleteAccount,
     },
   };
 }

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Card } from '../../components/Card';
+import { FormTextField } from '../../components/FormTextField';
+import { IconText } from '../../components/IconText';
+import { SettingsForm } from '../../components/settings/SettingsForm';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { useSession } from '../../context/SessionContext';
+import { useUpdateClinic } from '../../hooks/useAccount';
+import { useSettingsForm } from '../../hooks/useSettingsForm';
+import { createTextSchema } from '../../utils/validation';
+
+const replyHoursSchema = z.object({ replyHours: createTextSchema(MAX_NAME_LENGTH) });
+
+export function ReplyHoursScreen() {
+  const { t } = useTranslation();
+  const { clinic } = useSession().user;
+  const { form, submitForm } = useSettingsForm({
+    schema: replyHoursSchema,
+    defaultValues: { replyHours: clinic.replyHours ?? '' },
+    saveValues: useUpdateClinic().mutateAsync,
+    successMessage: t('settings.saved'),
+  });
+
+  return (
+    <SettingsForm
+      title={t('settings.replyHours.title')}
+      subtitle={clinic.name}
+      control={form.control}
+      onSubmit={submitForm}
+    >
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="replyHours"
+          label={t('settings.replyHours.label')}
+          placeholder={t('settings.replyHours.placeholder')}
+        />
+        <IconText icon="visibility">{t('settings.replyHours.audience')}</IconText>
+      </Card>
+    </SettingsForm>
+  );
+}
