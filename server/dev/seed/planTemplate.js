@@ -7,13 +7,13 @@ export const PLAN_TEMPLATE = {
   name: 'First weeks: crunchy chain',
   routineText: 'Three meals and two snacks at about the same times, all at the table.',
   foods: [
-    { name: 'Crackers', category: 'safe', targetLevel: 5, chainFromFoodName: null },
-    { name: 'Veggie straws', category: 'chain', targetLevel: 3, chainFromFoodName: 'Crackers' },
+    { name: 'Crackers', category: 'safe', targetLevel: 5, chainFromName: null },
+    { name: 'Veggie straws', category: 'chain', targetLevel: 3, chainFromName: 'Crackers' },
     {
       name: 'Carrot sticks',
       category: 'chain',
       targetLevel: 2,
-      chainFromFoodName: 'Veggie straws',
+      chainFromName: 'Veggie straws',
     },
   ],
   steps: [
