@@ -1,0 +1,54 @@
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+
+import { getDraftQueryKey } from '../hooks/usePlans';
+import { createDraftEditor } from '../services/planDraft/draftEditor';
+import { useServices } from './ServicesContext';
+import { useApiClient } from './SessionContext';
+
+const PlanDraftContext = createContext(null);
+
+/** Shares one draft editor among the plan screens. `draftQuery` is a loaded `useServerDraft`. */
+export function PlanDraftProvider({ profile, draftQuery, children }) {
+  const { data: draft, refetch: refetchDraft } = draftQuery;
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const { crypto } = useServices();
+  const [editor] = useState(() =>
+    createDraftEditor({
+      client,
+      draft,
+      createSeriesId: crypto.createUuid,
+      onDraftSaved: (savedDraft) =>
+        queryClient.setQueryData(getDraftQueryKey(profile.id), savedDraft),
+    }),
+  );
+
+  useEffect(() => editor.startAutosave(), [editor]);
+
+  useEffect(() => {
+    editor.receiveDraft(draft);
+  }, [editor, draft]);
+
+  const value = useMemo(() => ({ profile, editor, refetchDraft }), [profile, editor, refetchDraft]);
+
+  return <PlanDraftContext value={value}>{children}</PlanDraftContext>;
+}
+
+/** Returns `{ profile, editor, refetchDraft }`. See `createDraftEditor` for `editor`. */
+export function usePlanDraft() {
+  return useContext(PlanDraftContext);
+}
+
+/** Subscribes to `selectValue(state)`, which must return a primitive or a part of the state. */
+export function useDraftState(selectValue) {
+  const { editor } = usePlanDraft();
+  return useSyncExternalStore(editor.subscribe, () => selectValue(editor.getState()));
+}

@@ -1,0 +1,57 @@
+import { format } from 'date-fns/format';
+import { setISODay } from 'date-fns/setISODay';
+import { t } from 'i18next';
+
+import { WEEKDAYS } from '../../constants/plans';
+import { joinDetails } from '../text';
+import { findFood } from './content';
+
+const WEEKDAY_PATTERNS = { initial: 'EEEEE', short: 'EEE', long: 'EEEE' };
+
+/** "M", "Mon" or "Monday" for a `width` of `initial`, `short` or `long`. */
+export function formatIsoWeekday(weekday, width) {
+  return format(setISODay(new Date(), weekday), WEEKDAY_PATTERNS[width]);
+}
+
+/** "Mon, Wed", "Every day" or "No days". */
+export function formatWeekdays(weekdays) {
+  if (weekdays.length === WEEKDAYS.length) {
+    return t('plan.everyDay');
+  }
+  return (
+    weekdays.map((weekday) => formatIsoWeekday(weekday, 'short')).join(', ') || t('plan.noDays')
+  );
+}
+
+export function formatItemCounts({ foodCount, stepCount }) {
+  return joinDetails(
+    t('plan.foodCount', { count: foodCount }),
+    t('plan.stepCount', { count: stepCount }),
+  );
+}
+
+export function getStepTitle(step) {
+  return step.title || t('plan.steps.untitled');
+}
+
+export function formatTarget(food) {
+  return t('plan.foods.target', { level: t(`levels.inline.${food.targetLevel}`) });
+}
+
+/** "Chain from Crackers · Target: touched" */
+export function describeFood(food, foods) {
+  const source = findFood(foods, food.chainFromFoodId);
+  const category = source
+    ? t('plan.foods.chainFrom', { name: source.name })
+    : t(`plan.categories.${food.category}`);
+  return joinDetails(category, formatTarget(food));
+}
+
+/** "Practice · Carrot sticks · Mon, Wed" */
+export function describeStep(step, foods) {
+  return joinDetails(
+    t(`plan.kinds.${step.kind}`),
+    findFood(foods, step.foodId)?.name,
+    formatWeekdays(step.weekdays),
+  );
+}
