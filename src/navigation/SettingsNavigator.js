@@ -4,6 +4,7 @@ import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AccountNameScreen } from '../screens/settings/AccountNameScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
+import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
 import { PasswordScreen } from '../screens/settings/PasswordScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { ProfileViewsScreen } from '../screens/settings/ProfileViewsScreen';
@@ -20,6 +21,7 @@ export function SettingsNavigator() {
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="AccountName" component={AccountNameScreen} />
       <Stack.Screen name="ReplyHours" component={ReplyHoursScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="ProfileViews" component={ProfileViewsScreen} />

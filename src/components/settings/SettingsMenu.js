@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../constants/theme';
+import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { useSession } from '../../context/SessionContext';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useSignOut } from '../../hooks/useSignOut';
 import { ListRow } from '../ListRow';
+import { NotificationsRow } from '../notifications/NotificationsRow';
 import { SettingsCard } from './SettingsCard';
 import { SignOutDialog } from './SignOutDialog';
 
@@ -13,8 +15,10 @@ export function SettingsMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
+  const { profile } = useActiveProfile();
   const unsentCount = useOutboxItems().length;
   const { requestSignOut, dialogProps } = useSignOut();
+  const isClinician = user.role === 'clinician';
 
   function openSettings(screen) {
     navigation.navigate('Settings', { screen });
@@ -32,7 +36,7 @@ export function SettingsMenu() {
             onPress={() => navigation.navigate('Outbox')}
           />
         )}
-        {user.role === 'family' && (
+        {!isClinician && (
           <ListRow
             icon="vpn-key"
             title={t('settings.profile.addProfile')}
@@ -45,7 +49,7 @@ export function SettingsMenu() {
           subtitle={user.name ?? t('settings.notSet')}
           onPress={() => openSettings('AccountName')}
         />
-        {user.role === 'clinician' && (
+        {isClinician && (
           <ListRow
             icon="schedule"
             title={t('settings.replyHours.title')}
@@ -53,6 +57,7 @@ export function SettingsMenu() {
             onPress={() => openSettings('ReplyHours')}
           />
         )}
+        {(isClinician || profile) && <NotificationsRow />}
         <ListRow
           icon="lock"
           title={t('settings.security.title')}
