@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
 import { InviteScreen } from '../screens/clinician/InviteScreen';
+import { PatientAccessScreen } from '../screens/clinician/PatientAccessScreen';
 import { PatientFormScreen } from '../screens/clinician/PatientFormScreen';
 import { PatientScreen } from '../screens/clinician/PatientScreen';
 import { ThreadScreen } from '../screens/clinician/ThreadScreen';
@@ -21,6 +22,7 @@ export function ClinicianNavigator() {
       <Stack.Screen name="Tabs" component={ClinicianTabs} />
       <Stack.Screen name="Patient" component={PatientScreen} />
       <Stack.Screen name="PatientForm" component={PatientFormScreen} options={FORM_OPTIONS} />
+      <Stack.Screen name="PatientAccess" component={PatientAccessScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Plan" component={PlanNavigator} />
       <Stack.Screen name="MealDetail" component={MealDetailScreen} />

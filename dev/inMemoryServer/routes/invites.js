@@ -1,6 +1,46 @@
-import { isMember, toVisibleProfile } from '../access';
+import { randomUUID } from 'node:crypto';
+
+import { addDays } from 'date-fns/addDays';
+
+import { isMember, requireProfileAccess, toVisibleProfile } from '../access';
 import { toMember } from '../accounts';
 import { ApiError } from '../errors';
+import { getPage } from '../pagination';
+
+const INVITE_TTL_DAYS = 14;
+const CODE_SUFFIXES = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
+
+/** Codes are predictable: TESTCDEA, then TESTCDEB. */
+function createInvite({ db, user, body }) {
+  const invite = {
+    id: randomUUID(),
+    profileId: requireProfileAccess(db, user, body.profileId).id,
+    code: `TESTCDE${CODE_SUFFIXES[db.invites.length]}`,
+    status: 'open',
+    createdAt: new Date(),
+    expiresAt: addDays(new Date(), INVITE_TTL_DAYS),
+    redeemedAt: null,
+    redeemedBy: null,
+  };
+  db.invites.push(invite);
+  return { status: 201, body: invite };
+}
+
+function listInvites({ db, user, query }) {
+  const profile = requireProfileAccess(db, user, query.profileId);
+  const invites = db.invites.filter(({ profileId }) => profileId === profile.id);
+  return { status: 200, body: getPage(invites.reverse(), query) };
+}
+
+function revokeInvite({ db, user, params }) {
+  const invite = db.invites.find(({ id }) => id === params.id);
+  requireProfileAccess(db, user, invite.profileId);
+  if (invite.status === 'redeemed') {
+    throw new ApiError(409, 'invite_redeemed');
+  }
+  invite.status = 'revoked';
+  return { status: 200, body: invite };
+}
 
 function findConflictCode(user, profile, { subjectType, isSubjectTypeConfirmed }) {
   if (isMember(user, profile)) {
@@ -45,5 +85,8 @@ function redeemInvite({ db, user, body, publishEvent }) {
 }
 
 export const inviteRoutes = {
+  'POST /invites': createInvite,
+  'GET /invites': listInvites,
+  'POST /invites/{id}/revoke': revokeInvite,
   'POST /invites/redeem': redeemInvite,
 };

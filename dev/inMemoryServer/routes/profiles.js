@@ -6,6 +6,25 @@ export function findActivePlanVersion(db, profileId) {
   return plan?.version ?? null;
 }
 
+function createProfile({ db, user, body }) {
+  if (db.profiles.some(({ id }) => id === body.id)) {
+    return { status: 200, body: requireProfileAccess(db, user, body.id) };
+  }
+  const profile = {
+    ...body,
+    clinicId: user.clinic.id,
+    clinic: user.clinic,
+    status: 'invited',
+    ownerUserId: null,
+    activatedDate: null,
+    clinicianIds: [user.id],
+    clinicians: [{ id: user.id, name: user.name, title: user.title }],
+    members: [],
+  };
+  db.profiles.push(profile);
+  return { status: 201, body: profile };
+}
+
 function getProfile({ db, user, params }) {
   const profile = requireProfileAccess(db, user, params.id);
   const activePlanVersion = findActivePlanVersion(db, profile.id);
@@ -27,6 +46,7 @@ function updateProfile({ db, user, params, body, publishEvent }) {
 }
 
 export const profileRoutes = {
+  'POST /profiles': createProfile,
   'GET /profiles/{id}': getProfile,
   'PATCH /profiles/{id}': updateProfile,
 };

@@ -20,9 +20,9 @@ function renderRow({ item }) {
   return <CaseloadRow {...item} />;
 }
 
-export function CaseloadScreen({ navigation }) {
+export function CaseloadScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const [status, setStatus] = useState('active');
+  const status = route.params?.status ?? 'active';
   const [search, setSearch] = useState('');
   const { query, rows, totalCount } = useCaseload({ status, search });
 
@@ -51,7 +51,7 @@ export function CaseloadScreen({ navigation }) {
             label={t('caseload.statusLabel')}
             options={STATUSES.map((value) => ({ value, label: t(`caseload.${value}.label`) }))}
             value={status}
-            onChange={setStatus}
+            onChange={(value) => navigation.setParams({ status: value })}
           />
         </ScreenHeader>
       }

@@ -1,5 +1,70 @@
-import { Screen } from '../../components/Screen';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function PatientFormScreen() {
-  return <Screen />;
+import { PatientForm } from '../../components/patient/PatientForm';
+import { PatientLoader } from '../../components/patient/PatientLoader';
+import { useServices } from '../../context/ServicesContext';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { useCreateProfile, useUpdateProfile } from '../../hooks/useProfiles';
+
+export function PatientFormScreen({ route }) {
+  const { t } = useTranslation();
+  const profileId = route.params?.profileId;
+
+  if (!profileId) {
+    return <NewPatientForm />;
+  }
+  return (
+    <PatientLoader profileId={profileId} title={t('patient.menu.edit')}>
+      {(profile) => <ExistingPatientForm profile={profile} />}
+    </PatientLoader>
+  );
+}
+
+function NewPatientForm() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { crypto } = useServices();
+  const [profileId] = useState(crypto.createUuid);
+  const createMutation = useCreateProfile(profileId);
+
+  async function createPatient({ values }) {
+    await createMutation.mutateAsync(values);
+    navigation.popTo('Tabs', { screen: 'Caseload', params: { status: 'invited' } });
+    navigation.navigate('Patient', { profileId });
+  }
+
+  return (
+    <PatientForm
+      title={t('patient.form.newTitle')}
+      submitLabel={t('patient.form.create')}
+      isSaved={createMutation.isSuccess}
+      onSubmit={createPatient}
+    />
+  );
+}
+
+function ExistingPatientForm({ profile }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const updateMutation = useUpdateProfile(profile.id);
+
+  // Sending an unchanged field would overwrite a colleague's edit of it since the form opened.
+  async function updatePatient({ changedValues }) {
+    await updateMutation.mutateAsync(changedValues);
+    showSnackbar(t('patient.form.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <PatientForm
+      profile={profile}
+      title={t('patient.menu.edit')}
+      submitLabel={t('common.saveChanges')}
+      isSaved={updateMutation.isSuccess}
+      onSubmit={updatePatient}
+    />
+  );
 }

@@ -1,0 +1,126 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { createRequiredTextSchema, createTextSchema, translateIssue } from '../../utils/validation';
+import { Card } from '../Card';
+import { DiscardChangesDialog } from '../DiscardChangesDialog';
+import { FormError } from '../FormError';
+import { FormTextField } from '../FormTextField';
+import { Screen } from '../Screen';
+import { ScreenHeader } from '../ScreenHeader';
+import { ScreenScrollView } from '../ScreenScrollView';
+import { SubmitButton } from '../SubmitButton';
+import { FormChoiceField } from './FormChoiceField';
+
+const AGE_BANDS = ['child', 'teen', 'adult'];
+const SUBJECT_TYPES = ['dependent', 'self'];
+
+const patientSchema = z.object({
+  displayName: createRequiredTextSchema(MAX_NAME_LENGTH, 'patient.form.emptyName'),
+  ageBand: z.enum(AGE_BANDS, translateIssue('patient.form.emptyAgeBand')),
+  subjectType: z.enum(SUBJECT_TYPES).nullable(),
+  safetyNote: createTextSchema(MAX_NOTE_LENGTH),
+});
+
+function getSubjectTypeHintKey(profile) {
+  if (!profile?.activatedDate) {
+    return 'patient.form.subjectTypeHints.unconfirmed';
+  }
+  if (profile.members.length > 1) {
+    return 'patient.form.subjectTypeHints.locked';
+  }
+  return 'patient.form.subjectTypeHints.editable';
+}
+
+/**
+ * The screen that edits `profile`, or a new patient without one. `onSubmit` receives all `values`
+ * and the `changedValues`; if it throws, the form stays open and shows the error.
+ */
+export function PatientForm({ profile, title, submitLabel, isSaved, onSubmit }) {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(patientSchema),
+    defaultValues: {
+      displayName: profile?.displayName ?? '',
+      ageBand: profile?.ageBand ?? null,
+      subjectType: profile?.subjectType ?? null,
+      safetyNote: profile?.safetyNote ?? '',
+    },
+  });
+
+  const submitForm = handleSubmit(async (values) => {
+    const changedValues = Object.fromEntries(
+      Object.entries(values).filter(([name, value]) => value !== formState.defaultValues[name]),
+    );
+    try {
+      await onSubmit({ values, changedValues });
+    } catch (error) {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader variant="close" title={title} subtitle={profile?.displayName} />}
+      actions={
+        <>
+          <FormError control={control} />
+          <SubmitButton
+            control={control}
+            label={submitLabel}
+            isDisabled={isSaved}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        <Card>
+          <FormTextField
+            control={control}
+            name="displayName"
+            label={t('patient.form.nameLabel')}
+            hint={t('patient.form.nameHint')}
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+          />
+          <FormChoiceField
+            control={control}
+            name="ageBand"
+            label={t('patient.form.ageBandLabel')}
+            options={AGE_BANDS.map((value) => ({ value, label: t(`patient.ageBands.${value}`) }))}
+          />
+        </Card>
+        <Card>
+          <FormChoiceField
+            control={control}
+            name="subjectType"
+            label={t('patient.form.subjectTypeLabel')}
+            hint={t(getSubjectTypeHintKey(profile))}
+            options={SUBJECT_TYPES.map((value) => ({
+              value,
+              label: t(`patient.form.subjectTypes.${value}`),
+            }))}
+            isDisabled={profile?.members.length > 1}
+          />
+        </Card>
+        <Card>
+          <FormTextField
+            multiline
+            control={control}
+            name="safetyNote"
+            label={t('patient.form.safetyNoteLabel')}
+            placeholder={t('patient.form.safetyNotePlaceholder')}
+            hint={t('patient.form.safetyNoteHint')}
+          />
+        </Card>
+      </ScreenScrollView>
+      <DiscardChangesDialog control={control} />
+    </Screen>
+  );
+}

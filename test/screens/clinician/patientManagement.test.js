@@ -1,0 +1,210 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Platform } from 'react-native';
+
+import { createActiveProfile, createClinician } from '../../support/factories';
+import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
+import { buildVisitReport } from '../../support/reportFixtures';
+import { dropResponses } from '../../support/serverFaults';
+import { createTestServer, listRequests } from '../../support/testServer';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const NETWORK_ERROR = 'Check your connection and try again.';
+
+async function renderCaseload(profileFieldsList = [{}]) {
+  const server = createTestServer();
+  const user = createClinician(server);
+  const [profile] = profileFieldsList.map((fields) =>
+    createActiveProfile(server, { clinicians: [user], ...fields }),
+  );
+  server.overrideRoute('GET /reports/visit', () => ({ status: 200, body: buildVisitReport() }));
+  return { server, profile, ...(await renderApp({ server, user })) };
+}
+
+async function renderMenuAction(actionName, profileFields = {}) {
+  const app = await renderCaseload([profileFields]);
+  await pressButton(/^Maya, Child/);
+  await pressButton('Patient options');
+  await pressButton(actionName);
+  return app;
+}
+
+async function renderOpenInvite() {
+  const app = await renderMenuAction(/^Invite code/);
+  await pressButton('Create a code');
+  await screen.findByText('TEST-CDEA');
+  return app;
+}
+
+async function renderVisitReport() {
+  const app = await renderCaseload();
+  await pressButton(/^Maya, Child/);
+  await pressButton('Visit report');
+  await screen.findByText('Build a tower');
+  return app;
+}
+
+async function submitNewPatient(name) {
+  await pressButton('Add patient');
+  await fillField('Name', name);
+  await pressControl('radio', 'Teen');
+  await pressButton('Create patient');
+}
+
+describe('CaseloadScreen', () => {
+  it('searches a fully loaded list offline', async () => {
+    const { goOffline } = await renderCaseload([{ displayName: 'Maya' }, { displayName: 'Zoë' }]);
+    await screen.findByText('2 active patients');
+    await goOffline();
+
+    await fillField('Search patients', 'zoe');
+
+    expect(screen.getByText('Zoë')).toBeOnTheScreen();
+    expect(screen.queryByText('Maya')).toBeNull();
+  });
+
+  it('finds a patient on a page that has not loaded', async () => {
+    const firstPage = Array.from({ length: 50 }, (_, index) => ({ displayName: `Maya ${index}` }));
+    await renderCaseload([...firstPage, { displayName: 'Zoë' }]);
+    await screen.findByText('51 active patients');
+
+    await fillField('Search patients', 'zoe');
+
+    expect(await screen.findByText('Zoë')).toBeOnTheScreen();
+  });
+});
+
+describe('PatientFormScreen', () => {
+  it('names each missing field and sends nothing', async () => {
+    const { server } = await renderCaseload([]);
+
+    await pressButton('Add patient');
+    await pressButton('Create patient');
+
+    expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose an age group.')).toBeOnTheScreen();
+    expect(listRequests(server, 'POST /profiles')).toEqual([]);
+  });
+
+  it('keeps the input when saving offline', async () => {
+    const { goOffline } = await renderCaseload([]);
+    await goOffline();
+
+    await submitNewPatient('Noor');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Check your connection/);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Noor');
+  });
+
+  it('creates one profile with the latest input when retried after a lost response', async () => {
+    const { server } = await renderCaseload([]);
+    const endFault = dropResponses(server, 'POST /profiles');
+    await submitNewPatient('Nor');
+    await screen.findByText(NETWORK_ERROR);
+    endFault();
+
+    await fillField('Name', 'Noor');
+    await pressButton('Create patient');
+
+    expect(await screen.findByText('Getting started')).toBeOnTheScreen();
+    expect(server.db.profiles).toMatchObject([{ displayName: 'Noor', ageBand: 'teen' }]);
+  });
+
+  it("keeps a colleague's concurrent edit of another field", async () => {
+    const { server, profile } = await renderMenuAction(/^Edit details/);
+    await fillField('Name', 'Maya R.');
+    profile.safetyNote = 'Allergic to egg';
+    await act(async () =>
+      server.publishEvent(profile.id, 'profile:changed', { profileId: profile.id }),
+    );
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Details saved');
+    expect(profile).toMatchObject({ displayName: 'Maya R.', safetyNote: 'Allergic to egg' });
+  });
+});
+
+describe('InviteScreen', () => {
+  it('copies the code', async () => {
+    await renderOpenInvite();
+
+    await pressButton('Copy');
+
+    await screen.findByText('Code copied');
+    expect(setStringAsync).toHaveBeenLastCalledWith('TEST-CDEA');
+  });
+
+  it("shares the code without the patient's name", async () => {
+    const { services } = await renderOpenInvite();
+
+    await pressButton('Share');
+
+    const [message] = services.sharing.shareMessage.mock.lastCall;
+    expect(message).toContain('TEST-CDEA');
+    expect(message).not.toContain('Maya');
+  });
+
+  it('moves a revoked code to the history', async () => {
+    await renderOpenInvite();
+
+    await pressButton('Revoke this code');
+    await pressButton('Revoke code');
+
+    expect(await screen.findByText('Revoked')).toBeOnTheScreen();
+    expect(screen.queryByText('TEST-CDEA')).toBeNull();
+  });
+
+  it('offers no code for a self profile that has its member', async () => {
+    await renderMenuAction(/^Invite code/, { subjectType: 'self' });
+
+    expect(await screen.findByText(/no one else can join it/)).toBeOnTheScreen();
+    expect(screen.queryByText('Create a code')).toBeNull();
+  });
+});
+
+describe('VisitReportScreen', () => {
+  it('requests the range from a picked start date', async () => {
+    const { server } = await renderVisitReport();
+
+    await pressButton('From Jan 7, 2027. Change');
+    const picker = await screen.findByTestId('dateTimePicker');
+    await fireEventAsync(picker, 'valueChange', {}, new Date(2026, 11, 20));
+    if (Platform.OS === 'ios') {
+      await pressButton('Done');
+    }
+
+    expect(listRequests(server, 'GET /reports/visit').at(-1).query).toMatchObject({
+      startDate: '2026-12-20',
+      endDate: '2027-01-13',
+    });
+  });
+
+  it('copies the paragraph', async () => {
+    await renderVisitReport();
+
+    await pressButton('Copy text');
+
+    expect(setStringAsync.mock.lastCall[0]).toMatch(/^Family-reported data for Maya/);
+  });
+
+  it('omits the notes from the PDF when their checkbox is cleared', async () => {
+    const { services } = await renderVisitReport();
+
+    await pressControl('checkbox', /^Include 1 note/);
+    await pressButton('Share PDF');
+
+    expect(services.sharing.sharePdf.mock.lastCall[0].html).not.toContain('Stayed at the table.');
+  });
+
+  it('reports a failure to share the PDF', async () => {
+    const { services } = await renderVisitReport();
+    services.sharing.sharePdf.mockRejectedValue(new Error('disk full'));
+
+    await pressButton('Share PDF');
+
+    expect(await screen.findByText("We couldn't share that. Please try again.")).toBeOnTheScreen();
+  });
+});
