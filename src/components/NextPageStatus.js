@@ -11,7 +11,7 @@ export function NextPageStatus({ query }) {
       isCompact
       variant="surface"
       label={query.isFetchNextPageError ? t('common.retryNextPage') : t('common.showMore')}
-      isLoading={query.isFetchingNextPage}
+      isLoading={query.isFetching}
       onPress={() => query.fetchNextPage()}
     />
   );

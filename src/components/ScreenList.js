@@ -12,8 +12,9 @@ import { screenContentStyle } from './ScreenScrollView';
 export function ScreenList({ query, errorTitle, emptyState, ...listProps }) {
   const refreshControl = useRefreshControl(query.refetch);
 
+  // fetchNextPage cancels a running refetch, which would leave the loaded pages outdated.
   function handleEndReached() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
       query.fetchNextPage();
     }
   }
