@@ -12,6 +12,7 @@ export function buildEmptyWeek(endDate) {
     practice: NO_PRACTICE,
     calmness: { average: null, previousAverage: null },
     diary: { kind: 'caregiverStress', average: null, entryCount: 0 },
+    diaryAuthors: [],
     levelIncreases: [],
     foodsWithoutBaseline: [],
     foodLevels: [],

@@ -23,6 +23,13 @@ export const diarySummarySchema = z
   })
   .openapi('DiarySummary');
 
+export const diaryAuthorSchema = z.object({
+  authorId: idSchema.nullable(),
+  authorName: z.string().nullable(),
+  average: averageSchema,
+  entryCount: countSchema,
+});
+
 export const foodReferenceSchema = z.object({ foodId: idSchema, name: z.string() });
 
 export const categorizedFoodSchema = foodReferenceSchema.extend({

@@ -6,6 +6,7 @@ import {
   averageSchema,
   categorizedFoodSchema,
   countSchema,
+  diaryAuthorSchema,
   diarySummarySchema,
   foodReferenceSchema,
   practiceSummarySchema,
@@ -40,13 +41,6 @@ const reportFoodSchema = categorizedFoodSchema
     lastLevel: levelSchema,
   })
   .openapi('ReportFood');
-
-const diaryAuthorSchema = z.object({
-  authorId: idSchema.nullable(),
-  authorName: z.string().nullable(),
-  average: averageSchema,
-  entryCount: countSchema,
-});
 
 const reportNoteSchema = z
   .object({

@@ -1,5 +1,5 @@
 import { listDates } from '../common/dates.js';
-import { summarizeDiary } from '../diary/rules.js';
+import { summarizeAuthor, summarizeDiary } from '../diary/rules.js';
 import { computeAverageCalmness, getMaxLevel, listGroups } from '../progress/aggregates.js';
 import {
   countPractice,
@@ -18,12 +18,6 @@ function countPracticeStates(scheduledPractice) {
 function summarizeStep(scheduledPractice) {
   const { seriesId, title, foodName } = scheduledPractice.at(-1);
   return { seriesId, title, foodName, ...countPracticeStates(scheduledPractice) };
-}
-
-function summarizeAuthor(entries) {
-  const [{ kind, createdBy, authorName }] = entries;
-  const { average, entryCount } = summarizeDiary({ kind, entries });
-  return { authorId: createdBy, authorName, average, entryCount };
 }
 
 function summarizeFood({ offers, ...food }) {

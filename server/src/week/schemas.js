@@ -4,6 +4,7 @@ import {
   averageSchema,
   categorizedFoodSchema,
   countSchema,
+  diaryAuthorSchema,
   diarySummarySchema,
   foodReferenceSchema,
   practiceSummarySchema,
@@ -31,6 +32,14 @@ const foodLevelsSchema = categorizedFoodSchema
   })
   .openapi('WeekFoodLevels');
 
+const weekDiaryAuthorSchema = diaryAuthorSchema
+  .extend({
+    dailyScores: z
+      .array(averageSchema)
+      .describe('One item per day, oldest first; null on a day without an entry'),
+  })
+  .openapi('WeekDiaryAuthor');
+
 export const weekSchema = z
   .object({
     startDate: dateSchema,
@@ -38,6 +47,9 @@ export const weekSchema = z
     practice: practiceSummarySchema,
     calmness: z.object({ average: averageSchema, previousAverage: averageSchema }),
     diary: diarySummarySchema,
+    diaryAuthors: z
+      .array(weekDiaryAuthorSchema)
+      .describe('Ordered by name. Deleted accounts form one author, whose authorId is null'),
     levelIncreases: z
       .array(foodReferenceSchema.extend({ previousMaxLevel: levelSchema, maxLevel: levelSchema }))
       .describe("Foods whose best level is above the previous week's"),

@@ -1,10 +1,11 @@
 import { addDaysToDate, listDates } from '../common/dates.js';
-import { summarizeDiary } from '../diary/rules.js';
+import { summarizeAuthor, summarizeDiary } from '../diary/rules.js';
 import {
   computeAverage,
   computeAverageCalmness,
   getMaxLevel,
   groupRows,
+  listGroups,
 } from '../progress/aggregates.js';
 import { summarizePractice } from '../progress/scheduledPractice.js';
 
@@ -46,12 +47,26 @@ function summarizeFoods(offeredFoods, dates) {
   };
 }
 
+function listDailyScores(diaryEntries, dates) {
+  const getEntries = groupRows(diaryEntries, 'date');
+  return dates.map((date) => computeAverage(getEntries(date).map((entry) => entry.score)));
+}
+
+function listDiaryAuthors(diaryEntries, dates) {
+  return listGroups(diaryEntries, 'createdBy')
+    .map((entries) => ({
+      ...summarizeAuthor(entries),
+      dailyScores: listDailyScores(entries, dates),
+    }))
+    .sort((first, second) => (first.authorName ?? '').localeCompare(second.authorName ?? ''));
+}
+
 /** `meals` and the offers of `foods` cover this week and the previous one. */
 export function buildWeekSummary({ startDate, endDate, scheduledPractice, meals, foods, diary }) {
   const dates = listDates(startDate, endDate);
   const getMeals = groupRows(meals, 'date');
   const getPractice = groupRows(scheduledPractice, 'date');
-  const getDiaryEntries = groupRows(diary.entries, 'date');
+  const diaryScores = listDailyScores(diary.entries, dates);
 
   return {
     startDate,
@@ -62,13 +77,14 @@ export function buildWeekSummary({ startDate, endDate, scheduledPractice, meals,
       previousAverage: computeAverageCalmness(meals.filter(({ date }) => date < startDate)),
     },
     diary: summarizeDiary(diary),
+    diaryAuthors: listDiaryAuthors(diary.entries, dates),
     ...summarizeFoods(foods, dates),
-    dailySummaries: dates.map((date) => ({
+    dailySummaries: dates.map((date, index) => ({
       date,
       mealCount: getMeals(date).length,
       averageCalmness: computeAverageCalmness(getMeals(date)),
       practice: summarizePractice(getPractice(date)),
-      averageDiaryScore: computeAverage(getDiaryEntries(date).map((entry) => entry.score)),
+      averageDiaryScore: diaryScores[index],
     })),
   };
 }

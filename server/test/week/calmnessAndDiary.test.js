@@ -14,7 +14,7 @@ const server = useTestServer();
 
 async function createTwoCaregivers() {
   const patient = await createActiveProfile(server);
-  const secondMember = await addMember(server, patient.profile);
+  const secondMember = await addMember(server, patient.profile, { name: 'Sam' });
   await createDiaryEntries(patient.family, patient.profile, {
     '2027-01-06': 5,
     '2027-01-12': 1,
@@ -77,6 +77,25 @@ describe('GET /week diary', () => {
 
     expect(week.diary).toEqual({ kind: 'caregiverStress', average: 2.7, entryCount: 3 });
     expect(listDailyValues(week, 'averageDiaryScore').slice(-3)).toEqual([null, 1, 3.5]);
+  });
+
+  it('lists only the caller as an author for a member', async () => {
+    const patient = await createTwoCaregivers();
+
+    const week = await getWeek(patient);
+
+    expect(week.diaryAuthors).toMatchObject([{ authorId: patient.family.user.id, average: 1.5 }]);
+  });
+
+  it("lists each author's daily scores for the care team", async () => {
+    const { clinician, profile } = await createTwoCaregivers();
+
+    const { body: week } = await clinician.get('/week', { profileId: profile.id });
+
+    expect(week.diaryAuthors).toMatchObject([
+      { authorName: null, average: 1.5, dailyScores: [null, null, null, null, null, 1, 2] },
+      { authorName: 'Sam', average: 5, dailyScores: [null, null, null, null, null, null, 5] },
+    ]);
   });
 
   it('does not average stress with mood after a subjectType correction', async () => {

@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 import { ScreenScrollView } from '../ScreenScrollView';
 import { SummaryTiles } from '../SummaryTiles';
 import { CalmnessCard } from '../week/CalmnessCard';
+import { DiaryAuthorsCard } from '../week/DiaryAuthorsCard';
 import { FoodLevelGrid } from '../week/FoodLevelGrid';
 import { NextWeekButton, PreviousWeekButton } from '../week/WeekButtons';
 import { WeekFallback } from '../week/WeekFallback';
@@ -28,6 +29,7 @@ function PatientWeekSummary({ profile, week }) {
       />
       <FoodLevelGrid profileId={profile.id} week={week} />
       <CalmnessCard week={week} title={t('week.calmness.title')} />
+      {week.diary.kind && <DiaryAuthorsCard week={week} members={profile.members} />}
       {week.levelIncreases.length > 0 && (
         <LevelIncreasesCard profileId={profile.id} foods={week.levelIncreases} />
       )}
