@@ -16,6 +16,8 @@ export function createDatabase() {
     invites: [],
     foods: [],
     plans: [],
+    planWrites: [],
+    planTemplates: [],
     mealLogs: [],
     completions: [],
     diaryEntries: [],

@@ -5,12 +5,15 @@ import { completionRoutes } from './completions';
 import { diaryRoutes } from './diary';
 import { exploreRoutes } from './explore';
 import { foodProgressRoutes } from './foodProgress';
+import { foodRoutes } from './foods';
 import { healthRoutes } from './health';
 import { historyRoutes } from './history';
 import { inviteRoutes } from './invites';
 import { mealLogRoutes } from './mealLogs';
 import { messageRoutes, messageSocketHandlers } from './messages';
 import { photoRoutes } from './photos';
+import { planRoutes } from './plans';
+import { planTemplateRoutes } from './planTemplates';
 import { profileRoutes } from './profiles';
 import { pushRoutes } from './push';
 import { todayRoutes } from './today';
@@ -29,12 +32,15 @@ export const routes = {
   ...diaryRoutes,
   ...exploreRoutes,
   ...foodProgressRoutes,
+  ...foodRoutes,
   ...healthRoutes,
   ...historyRoutes,
   ...inviteRoutes,
   ...mealLogRoutes,
   ...messageRoutes,
   ...photoRoutes,
+  ...planRoutes,
+  ...planTemplateRoutes,
   ...profileRoutes,
   ...pushRoutes,
   ...todayRoutes,
