@@ -5,7 +5,8 @@ export function useMealLogActions() {
   const { saveRecord, deleteRecord } = useRecordActions('mealLog');
 
   /** `foods` is `[{ foodId, name, level }]`, with a null `foodId` for free text. */
-  function saveMealLog({ profileId, date, mealType, calmness, foods, note }, existingMealLog) {
+  function saveMealLog(values, existingMealLog) {
+    const { profileId, date, mealType, calmness, foods, note, photoId } = values;
     const fields = {
       profileId,
       date,
@@ -13,8 +14,7 @@ export function useMealLogActions() {
       calmness,
       foods,
       note: note?.trim() || null,
-      photoId: existingMealLog?.photoId ?? null,
-      photoUrl: existingMealLog?.photoUrl ?? null,
+      photoId: photoId ?? null,
     };
     return saveRecord(fields, existingMealLog);
   }

@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { RejectedPhotosSheet } from '../components/photos/RejectedPhotosSheet';
+import { useMessageThreads } from '../hooks/useMessageThreads';
+import { usePhotoRecovery } from '../hooks/usePhotoRecovery';
 import { CaseloadScreen } from '../screens/clinician/CaseloadScreen';
 import { InboxScreen } from '../screens/clinician/InboxScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
@@ -11,24 +14,33 @@ const Tab = createBottomTabNavigator();
 
 export function ClinicianTabs() {
   const { t } = useTranslation();
+  const { totalUnreadCount } = useMessageThreads();
+  usePhotoRecovery();
 
   return (
-    <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen
-        name="Caseload"
-        component={CaseloadScreen}
-        options={{ title: t('tabs.caseload'), tabBarIconName: 'groups' }}
-      />
-      <Tab.Screen
-        name="Inbox"
-        component={InboxScreen}
-        options={{ title: t('tabs.messages'), tabBarIconName: 'chat-bubble' }}
-      />
-      <Tab.Screen
-        name="Profile"
-        component={ProfileScreen}
-        options={{ title: t('tabs.profile'), tabBarIconName: 'person' }}
-      />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+        <Tab.Screen
+          name="Caseload"
+          component={CaseloadScreen}
+          options={{ title: t('tabs.caseload'), tabBarIconName: 'groups' }}
+        />
+        <Tab.Screen
+          name="Inbox"
+          component={InboxScreen}
+          options={{
+            title: t('tabs.messages'),
+            tabBarIconName: 'chat-bubble',
+            tabBarBadge: totalUnreadCount,
+          }}
+        />
+        <Tab.Screen
+          name="Profile"
+          component={ProfileScreen}
+          options={{ title: t('tabs.profile'), tabBarIconName: 'person' }}
+        />
+      </Tab.Navigator>
+      <RejectedPhotosSheet />
+    </>
   );
 }

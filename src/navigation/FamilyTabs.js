@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { RejectedPhotosSheet } from '../components/photos/RejectedPhotosSheet';
+import { useMessageThreads } from '../hooks/useMessageThreads';
+import { usePhotoRecovery } from '../hooks/usePhotoRecovery';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
 import { MessagesScreen } from '../screens/family/MessagesScreen';
 import { TodayScreen } from '../screens/family/TodayScreen';
@@ -13,34 +16,43 @@ const Tab = createBottomTabNavigator();
 
 export function FamilyTabs() {
   const { t } = useTranslation();
+  const { totalUnreadCount } = useMessageThreads();
+  usePhotoRecovery();
 
   return (
-    <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen
-        name="Today"
-        component={TodayScreen}
-        options={{ title: t('tabs.today'), tabBarIconName: 'today' }}
-      />
-      <Tab.Screen
-        name="Week"
-        component={WeekScreen}
-        options={{ title: t('tabs.week'), tabBarIconName: 'insights' }}
-      />
-      <Tab.Screen
-        name="Messages"
-        component={MessagesScreen}
-        options={{ title: t('tabs.messages'), tabBarIconName: 'chat-bubble' }}
-      />
-      <Tab.Screen
-        name="Explore"
-        component={ExploreScreen}
-        options={{ title: t('tabs.explore'), tabBarIconName: 'explore' }}
-      />
-      <Tab.Screen
-        name="Profile"
-        component={ProfileScreen}
-        options={{ title: t('tabs.profile'), tabBarIconName: 'person' }}
-      />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+        <Tab.Screen
+          name="Today"
+          component={TodayScreen}
+          options={{ title: t('tabs.today'), tabBarIconName: 'today' }}
+        />
+        <Tab.Screen
+          name="Week"
+          component={WeekScreen}
+          options={{ title: t('tabs.week'), tabBarIconName: 'insights' }}
+        />
+        <Tab.Screen
+          name="Messages"
+          component={MessagesScreen}
+          options={{
+            title: t('tabs.messages'),
+            tabBarIconName: 'chat-bubble',
+            tabBarBadge: totalUnreadCount,
+          }}
+        />
+        <Tab.Screen
+          name="Explore"
+          component={ExploreScreen}
+          options={{ title: t('tabs.explore'), tabBarIconName: 'explore' }}
+        />
+        <Tab.Screen
+          name="Profile"
+          component={ProfileScreen}
+          options={{ title: t('tabs.profile'), tabBarIconName: 'person' }}
+        />
+      </Tab.Navigator>
+      <RejectedPhotosSheet />
+    </>
   );
 }

@@ -1,4 +1,8 @@
-import { invalidateProfileLists, invalidateProfileQueries } from './cache/invalidation';
+import {
+  invalidateProfileLists,
+  invalidateProfileQueries,
+  invalidateThreadQueries,
+} from './cache/invalidation';
 import { ME_QUERY_KEY, PROFILES_QUERY_KEY } from './cache/queryKeys';
 import { getBackoffDelayMs } from './outbox/backoff';
 
@@ -19,6 +23,11 @@ export function startRealtime({ socket, queryClient }) {
     invalidateProfileLists(queryClient);
   }
 
+  // Appending the event's message to the cache would hide any message missed before it.
+  function handleThreadChanged({ profileId }) {
+    invalidateThreadQueries(queryClient, profileId);
+  }
+
   // Socket.IO reconnects by itself (`active`) unless the server closed or refused the connection.
   // If the cause was a revoked session, /me answers 401, which ends the session here too.
   function handleConnectionLoss() {
@@ -32,6 +41,8 @@ export function startRealtime({ socket, queryClient }) {
 
   socket.on('connect', handleConnect);
   socket.on('profile:changed', handleProfileChanged);
+  socket.on('message:new', handleThreadChanged);
+  socket.on('message:read', handleThreadChanged);
   socket.on('disconnect', handleConnectionLoss);
   socket.on('connect_error', handleConnectionLoss);
   socket.connect();

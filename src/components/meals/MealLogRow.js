@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { MEAL_TYPE_ICONS } from '../../constants/meals';
+import { radii } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { getAuthorLabel } from '../../utils/authorLabels';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Chevron, ListRow } from '../ListRow';
 import { SyncStatusTag } from '../outbox/SyncStatusTag';
+import { PhotoImage } from '../photos/PhotoImage';
 import { FoodLevelTags } from './FoodLevelTags';
 
 /** Opens the form for the meal's author, and the read-only detail for anyone else. */
@@ -28,6 +31,9 @@ export function MealLogRow({ mealLog }) {
       trailing={
         <>
           <SyncStatusTag syncStatus={mealLog.syncStatus} />
+          {Boolean(mealLog.photoId) && !mealLog.syncStatus && (
+            <PhotoImage photoId={mealLog.photoId} style={styles.thumbnail} />
+          )}
           <Chevron />
         </>
       }
@@ -42,3 +48,7 @@ export function MealLogRow({ mealLog }) {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 44, height: 44, borderRadius: radii.field },
+});

@@ -22,6 +22,7 @@ export const mealSchema = z.object({
       translateIssue('meals.errors.tooManyFoods', { maxCount: MAX_MEAL_FOOD_COUNT }),
     ),
   calmness: z.number(translateIssue('meals.errors.emptyCalmness')),
+  photoId: z.string().nullable(),
   note: createTextSchema(MAX_NOTE_LENGTH),
 });
 
@@ -33,6 +34,7 @@ export function getMealFormValues({ date, mealLog }) {
     foods: mealLog?.foods ?? [],
     typedFoodText: '',
     calmness: mealLog?.calmness ?? null,
+    photoId: mealLog?.photoId ?? null,
     note: mealLog?.note ?? '',
   };
 }

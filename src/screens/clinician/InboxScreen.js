@@ -1,5 +1,57 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function InboxScreen() {
-  return <Screen />;
+import { CardSegment, segmentedListStyle } from '../../components/CardSegment';
+import { EmptyState } from '../../components/EmptyState';
+import { ThreadRow } from '../../components/messages/ThreadRow';
+import { RejectedItemsBanner } from '../../components/outbox/RejectedItemsBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenList } from '../../components/ScreenList';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useMessageThreads } from '../../hooks/useMessageThreads';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+
+export function InboxScreen({ navigation }) {
+  const { t } = useTranslation();
+  const currentDate = useCurrentDate();
+  const { query, threads, totalUnreadCount } = useMessageThreads();
+  useRefetchOnFocus(query);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          variant="root"
+          title={t('tabs.messages')}
+          subtitle={query.data && t('messages.inbox.unread', { count: totalUnreadCount })}
+        >
+          <RejectedItemsBanner />
+        </ScreenHeader>
+      }
+    >
+      <ScreenList
+        query={query}
+        data={threads}
+        keyExtractor={(thread) => thread.profileId}
+        renderItem={({ item: thread, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === threads.length - 1}>
+            <ThreadRow
+              thread={thread}
+              currentDate={currentDate}
+              onPress={() => navigation.navigate('Thread', { profileId: thread.profileId })}
+            />
+          </CardSegment>
+        )}
+        contentContainerStyle={segmentedListStyle}
+        errorTitle={t('messages.loadError')}
+        emptyState={
+          <EmptyState
+            icon="chat-bubble"
+            title={t('messages.empty.title')}
+            message={t('messages.inbox.empty')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { DividedList } from '../../components/DividedList';
 import { LevelRing } from '../../components/LevelRing';
 import { ListRow } from '../../components/ListRow';
+import { MealPhoto } from '../../components/meals/MealPhoto';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -52,6 +53,7 @@ export function MealDetailScreen({ navigation, route }) {
             ))}
           </DividedList>
         </Card>
+        {Boolean(mealLog.photoId) && <MealPhoto photoId={mealLog.photoId} />}
         {Boolean(mealLog.note) && (
           <Card>
             <SectionHeader icon="sticky-note-2" tone="warning" title={t('meals.detail.note')} />

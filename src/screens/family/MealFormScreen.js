@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { EntryDateChip } from '../../components/EntryDateChip';
 import { FormError } from '../../components/FormError';
 import { MealFoodsCard } from '../../components/meals/MealFoodsCard';
+import { MealPhotoField } from '../../components/meals/MealPhotoField';
 import { getMealFormValues, mealSchema } from '../../components/meals/mealSchema';
 import { NoteCard } from '../../components/NoteCard';
 import { ScorePicker } from '../../components/ScorePicker';
@@ -22,10 +23,13 @@ import { useEntryForm } from '../../hooks/useEntryForm';
 import { useMealFoods } from '../../hooks/useMealFoods';
 import { useMealLogActions } from '../../hooks/useMealLogs';
 
-/** Logs a meal on `route.params.date`, or edits and deletes `route.params.mealLog`. */
+/**
+ * Logs a meal on `route.params.date`, or edits and deletes `route.params.mealLog`.
+ * `route.params.restoredValues` are the unsaved values of a form that a restart interrupted.
+ */
 export function MealFormScreen({ route }) {
   const { t } = useTranslation();
-  const { mealLog } = route.params;
+  const { mealLog, restoredValues } = route.params;
   const { saveMealLog, deleteMealLog } = useMealLogActions();
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
   const { form, profile, commitEntry } = useEntryForm({
@@ -33,7 +37,13 @@ export function MealFormScreen({ route }) {
     defaultValues: getMealFormValues(route.params),
   });
   const mealFoods = useMealFoods(form, profile.id);
-  const { control } = form;
+  const { control, reset } = form;
+
+  useEffect(() => {
+    if (restoredValues) {
+      reset(restoredValues, { keepDefaultValues: true });
+    }
+  }, [reset, restoredValues]);
 
   const submitForm = form.handleSubmit((values) =>
     commitEntry(() => saveMealLog({ ...values, profileId: profile.id }, mealLog)),
@@ -47,7 +57,7 @@ export function MealFormScreen({ route }) {
 
   function handleDelete() {
     setIsDeleteDialogVisible(false);
-    form.reset();
+    reset();
     commitEntry(() => deleteMealLog(mealLog), t('meals.deleted'));
   }
 
@@ -109,6 +119,7 @@ export function MealFormScreen({ route }) {
             )}
           />
         </Card>
+        <MealPhotoField form={form} profileId={profile.id} mealLog={mealLog} />
         <NoteCard control={control} />
         {mealLog && (
           <Button

@@ -1,5 +1,36 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
+
+import { MessageThread } from '../../components/messages/MessageThread';
+import { ThreadReaders } from '../../components/messages/ThreadReaders';
+import { ThreadSwitcher } from '../../components/messages/ThreadSwitcher';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useActiveProfile } from '../../context/ActiveProfileContext';
+import { getReplyHoursLabel } from '../../utils/messageLabels';
+import { joinDetails } from '../../utils/text';
 
 export function MessagesScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const { profile, profiles } = useActiveProfile();
+  const hasSiblings = profiles.length > 1;
+  const hasProfileLabel = hasSiblings || profile.subjectType === 'dependent';
+
+  return (
+    <MessageThread
+      profile={profile}
+      composerLabel={t('messages.composer.careTeam')}
+      header={
+        <ScreenHeader
+          variant="root"
+          title={t('messages.title')}
+          subtitle={joinDetails(
+            hasProfileLabel && t('common.forProfile', { name: profile.displayName }),
+            getReplyHoursLabel(profile.clinic),
+          )}
+          trailing={<ThreadReaders profile={profile} />}
+        >
+          {hasSiblings && <ThreadSwitcher />}
+        </ScreenHeader>
+      }
+    />
+  );
 }

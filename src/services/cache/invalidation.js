@@ -1,18 +1,28 @@
 import {
   CASELOAD_QUERY_KEY,
+  getMessagesQueryKey,
   getProfileQueryKey,
   ME_QUERY_KEY,
   MESSAGE_THREADS_QUERY_KEY,
 } from './queryKeys';
 
 /**
- * Refetches a profile's queries. Responses in flight predate the change, so they are discarded;
- * `invalidateQueries` alone would keep that of a first load.
+ * Responses in flight predate the change, so they are discarded; `invalidateQueries` alone would
+ * keep that of a first load.
  */
+function restartQueries(queryClient, queryKey) {
+  queryClient.cancelQueries({ queryKey });
+  return queryClient.invalidateQueries({ queryKey });
+}
+
 export function invalidateProfileQueries(queryClient, profileId) {
-  const filters = { queryKey: getProfileQueryKey(profileId) };
-  queryClient.cancelQueries(filters);
-  return queryClient.invalidateQueries(filters);
+  return restartQueries(queryClient, getProfileQueryKey(profileId));
+}
+
+/** Refetches a profile's messages and the lists that show its unread count. */
+export function invalidateThreadQueries(queryClient, profileId) {
+  const queryKeys = [getMessagesQueryKey(profileId), MESSAGE_THREADS_QUERY_KEY, CASELOAD_QUERY_KEY];
+  return Promise.all(queryKeys.map((queryKey) => restartQueries(queryClient, queryKey)));
 }
 
 /** Refetches the queries that list several profiles. */

@@ -14,6 +14,10 @@ export function getQueryProfileId(queryKey) {
   return queryKey[0] === PROFILES_QUERY_KEY[0] ? queryKey[1] : undefined;
 }
 
+export function getMessagesQueryKey(profileId) {
+  return getProfileQueryKey(profileId, 'messages');
+}
+
 export function getTodayQueryKey(profileId, date) {
   return getProfileQueryKey(profileId, 'today', date);
 }

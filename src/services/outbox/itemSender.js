@@ -1,6 +1,10 @@
 import { deleteCompletion, saveCompletion } from '../../api/completions.js';
 import { saveDiaryEntry } from '../../api/diary.js';
 import { createMealLog, deleteMealLog, updateMealLog } from '../../api/mealLogs.js';
+import { createMessage } from '../../api/messages.js';
+import { uploadPhoto } from '../../api/photos.js';
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
 
 function toMealFoodInput({ foodId, name, level }) {
   return foodId ? { foodId, level } : { freeName: name, level };
@@ -24,10 +28,30 @@ function sendDiaryEntry({ client }, { record }) {
   return saveDiaryEntry(client, { id, profileId, date, score, tags, note, recordedAt });
 }
 
+/** Resolves with undefined when the socket is down, times out or answers with an error. */
+async function emitMessage(socket, message) {
+  if (!socket.connected) {
+    return undefined;
+  }
+  const acknowledgement = await socket
+    .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+    .emitWithAck('message:send', message)
+    .catch(() => undefined);
+  return acknowledgement?.message;
+}
+
+/** The server ignores a repeat, so HTTP can follow any socket failure and classify the error. */
+async function sendMessage({ client, socket }, { record }) {
+  const { id, profileId, body, photoId, recordedAt } = record;
+  const message = { id, profileId, body, photoId, recordedAt };
+  return (await emitMessage(socket, message)) ?? createMessage(client, message);
+}
+
 const SAVE_REQUESTS = {
   mealLog: sendMealLog,
   completion: sendCompletion,
   diaryEntry: sendDiaryEntry,
+  message: sendMessage,
 };
 
 const DELETE_REQUESTS = {
@@ -35,7 +59,16 @@ const DELETE_REQUESTS = {
   completion: deleteCompletion,
 };
 
+/** A photo without a local file was uploaded with an earlier version of its record. */
+async function uploadLocalPhoto({ client, photoFiles }, { photoId, profileId }) {
+  const file = photoId && (await photoFiles.findUploadPart(photoId));
+  if (file) {
+    await uploadPhoto(client, { photoId, profileId, file });
+  }
+}
+
 async function sendSave(dependencies, item) {
+  await uploadLocalPhoto(dependencies, item.record);
   const storedRecord = await SAVE_REQUESTS[item.recordType](dependencies, item);
   // A proxy's own 200 page is not an acknowledgement.
   if (!storedRecord?.id) {
@@ -53,7 +86,10 @@ async function sendDelete({ client }, { recordType, record }) {
  * Makes the request for one outbox item. Resolves with the stored record, or for a delete with the
  * deleted one.
  *
- * @param {{ client: import('../../api/client').ApiClient }} dependencies
+ * @param {object} dependencies
+ * @param {import('../../api/client').ApiClient} dependencies.client
+ * @param {import('socket.io-client').Socket} [dependencies.socket] Required for a message.
+ * @param {object} [dependencies.photoFiles] From `openPhotoFiles`; required for a photo.
  * @param {import('./store').OutboxItem} item
  */
 export function sendOutboxItem(dependencies, item) {

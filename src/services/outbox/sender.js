@@ -1,4 +1,5 @@
 import { classifyFailure, getErrorCode } from '../../api/errors.js';
+import { isPhotoError } from '../../api/photos.js';
 import { getBackoffDelayMs } from './backoff.js';
 
 const MAX_FAILURES_WHILE_HEALTHY = 10;
@@ -14,6 +15,15 @@ async function removeSupersededItems(store) {
       await store.removeItem(item.id);
     }
   }
+}
+
+/** An item whose photo alone is rejected stays pending without it, unless nothing would remain. */
+function getRejectionChanges({ recordType, record }, error) {
+  const isPhotoOnly = recordType === 'message' && record.body === '';
+  if (record.photoId && isPhotoError(error) && !isPhotoOnly) {
+    return { record: { ...record, photoId: null }, isPhotoRejected: true };
+  }
+  return { status: 'rejected', errorCode: getErrorCode(error) };
 }
 
 /**
@@ -66,7 +76,7 @@ export function createOutboxSender({
     if (await isRetryable(item, error)) {
       throw error;
     }
-    await store.updateItem(item.id, { status: 'rejected', errorCode: getErrorCode(error) });
+    await store.updateItem(item.id, getRejectionChanges(item, error));
   }
 
   /** Rejects on a retryable request failure or a storage failure; the item then stays pending. */

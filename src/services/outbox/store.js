@@ -13,6 +13,7 @@ const KEY_PREFIX = 'outbox/';
  * @property {object} record The whole record, shaped like the server's row.
  * @property {'pending' | 'rejected'} status
  * @property {string | null} errorCode Why the item was rejected.
+ * @property {boolean} [isPhotoRejected] The record's photo was rejected and removed from it.
  */
 
 /** Resolves with null for a corrupt item or an unknown format version; rejects on an I/O error. */

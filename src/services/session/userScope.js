@@ -2,19 +2,37 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { createApiClient } from '../../api/client';
 import { checkHealth } from '../../api/health';
+import {
+  MESSAGE_DRAFTS_PREFERENCE,
+  REJECTED_PHOTOS_PREFERENCE,
+} from '../../constants/preferenceNames';
 import { openAcknowledgedWrites } from '../cache/acknowledgedWrites';
-import { invalidateProfileQueries } from '../cache/invalidation';
+import { invalidateProfileQueries, invalidateThreadQueries } from '../cache/invalidation';
 import { openPersistedCache } from '../cache/persistedCache';
 import { subscribeToProfileEviction } from '../cache/profileEviction';
 import { createEncryptedStorage } from '../encryptedStorage';
 import { sendOutboxItem } from '../outbox/itemSender';
 import { openOutbox } from '../outbox/outbox';
+import { openLocalPhotos } from '../photos/localPhotos';
 import { startRealtime } from '../realtime';
 import { openPreferences } from './preferences';
 
+function saveRejectedPhotoNotice(preferences, item) {
+  const itemsByRecordId = preferences.getPreference(REJECTED_PHOTOS_PREFERENCE);
+  return preferences.setPreference(REJECTED_PHOTOS_PREFERENCE, {
+    ...itemsByRecordId,
+    [item.record.id]: item,
+  });
+}
+
+function listDraftPhotoIds(preferences) {
+  const drafts = Object.values(preferences.getPreference(MESSAGE_DRAFTS_PREFERENCE) ?? {});
+  return drafts.map((draft) => draft.photoId);
+}
+
 /**
  * Opens everything that belongs to the signed-in user: API client, socket, encrypted storage,
- * outbox and read cache. Awaits only the disk, never a request.
+ * outbox, unsent photos and read cache. Awaits only the disk, never a request.
  */
 export async function openUserScope({
   services,
@@ -37,14 +55,26 @@ export async function openUserScope({
 
   const preferences = await openPreferences(storage);
   const acknowledgedWrites = await openAcknowledgedWrites(storage);
+  const photoFiles = services.openPhotoFiles(user.id);
   const outbox = await openOutbox({
     storage,
-    sendItem: (item) => sendOutboxItem({ client }, item),
+    sendItem: (item) => sendOutboxItem({ client, socket, photoFiles }, item),
     checkHealth: () => checkHealth(client),
-    onAcknowledged(item) {
-      invalidateProfileQueries(queryClient, item.record.profileId);
-      return acknowledgedWrites.addWrite(item);
+    async onAcknowledged(item) {
+      const invalidateQueries =
+        item.recordType === 'message' ? invalidateThreadQueries : invalidateProfileQueries;
+      invalidateQueries(queryClient, item.record.profileId);
+      await acknowledgedWrites.addWrite(item);
+      if (item.isPhotoRejected) {
+        await saveRejectedPhotoNotice(preferences, item);
+      }
     },
+  });
+  const localPhotos = openLocalPhotos({
+    photoFiles,
+    outbox,
+    draftPhotoIds: listDraftPhotoIds(preferences),
+    createUuid: services.crypto.createUuid,
   });
   queryClient.clear();
   const cache = await openPersistedCache({ queryClient, storage });
@@ -68,6 +98,7 @@ export async function openUserScope({
     socket,
     preferences,
     outbox,
+    localPhotos,
     acknowledgedWrites,
 
     /** After this call, the scope makes no request and writes nothing to disk. */
@@ -76,7 +107,11 @@ export async function openUserScope({
       abortController.abort();
     },
 
-    eraseAllData: () => storage.eraseKeys(() => true),
+    async eraseAllData() {
+      await storage.eraseKeys(() => true);
+      localPhotos.removeAllPhotos();
+    },
+
     eraseCachedData: () => storage.eraseKeys((key) => key.startsWith('cache/')),
   };
 }
