@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../App';
 import { enableTextInputSizing } from './standIns/textInputSizing';
@@ -27,4 +28,6 @@ function createServices() {
 
 const services = createServices();
 
+// The default on a phone. Without it, a browser keeps the controls of inactive tabs focusable.
+enableScreens();
 registerRootComponent(() => <App services={services} />);
