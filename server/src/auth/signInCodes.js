@@ -1,8 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { z } from '@hono/zod-openapi';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { normalizeCode } from '../common/text.js';
+import { enteredCodeSchema } from '../common/fields.js';
 import { signInCodes } from '../db/schema/index.js';
 import { hashSecret, verifySecret } from './secrets.js';
 
@@ -10,13 +9,10 @@ export const SIGN_IN_CODE_LENGTH = 8;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
-export const signInCodeSchema = z
-  .string()
-  .overwrite(normalizeCode)
-  .refine(
-    (code) => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code),
-    `must have ${SIGN_IN_CODE_LENGTH} digits`,
-  );
+export const signInCodeSchema = enteredCodeSchema.refine(
+  (code) => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code),
+  `must have ${SIGN_IN_CODE_LENGTH} digits`,
+);
 
 /** Returns a new code for `email`, which replaces any earlier one. */
 export async function issueSignInCode(db, { email, now }) {

@@ -1,14 +1,17 @@
 import { z } from '@hono/zod-openapi';
 import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits.js';
+import { normalizeCode } from './text.js';
 
 // ISO 8601 allows any number of fractional digits, and PostgreSQL does not.
 const MAX_TIMESTAMP_LENGTH = 35;
+const MAX_ENTERED_CODE_LENGTH = 64;
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2999;
 const YEAR_RANGE_MESSAGE = `year must be between ${MIN_YEAR} and ${MAX_YEAR}`;
 
+/** The year in UTC, because that is how a stored timestamp returns in a cursor. */
 function hasSupportedYear(isoString) {
-  const year = Number(isoString.slice(0, 4));
+  const year = new Date(isoString).getUTCFullYear();
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 
@@ -26,13 +29,16 @@ function isTimeZoneName(timeZone) {
   }
 }
 
-/** Trimmed text of `minLength` to `maxLength` characters. */
+/**
+ * Trimmed text of `minLength` to `maxLength` characters. Longer text skips every later check,
+ * because Unicode normalization of a megabyte of combining marks blocks the process for minutes.
+ */
 export function createTextSchema(maxLength, { minLength = 1 } = {}) {
   return z
     .string()
     .trim()
     .min(minLength)
-    .max(maxLength)
+    .max(maxLength, { abort: true })
     .refine(isStorableText, 'must not contain NUL characters or lone surrogates');
 }
 
@@ -68,6 +74,8 @@ export const timeZoneSchema = z
   .refine(isTimeZoneName, 'must be an IANA time zone name');
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+
+export const enteredCodeSchema = createTextSchema(MAX_ENTERED_CODE_LENGTH).overwrite(normalizeCode);
 
 export const levelSchema = z.int().min(0).max(5);
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH);

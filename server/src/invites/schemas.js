@@ -1,11 +1,8 @@
 import { z } from '@hono/zod-openapi';
-import { createTextSchema, idSchema, timestampSchema, timeZoneSchema } from '../common/fields.js';
+import { enteredCodeSchema, idSchema, timestampSchema, timeZoneSchema } from '../common/fields.js';
 import { createPageSchema, creationPageQuerySchema } from '../common/pagination.js';
-import { normalizeCode } from '../common/text.js';
 import { inviteStatusEnum } from '../db/schema/index.js';
 import { subjectTypeSchema } from '../profiles/schemas.js';
-
-const MAX_ENTERED_CODE_LENGTH = 64;
 
 export const inviteSchema = z
   .object({
@@ -28,7 +25,7 @@ export const invitePageQuerySchema = creationPageQuerySchema.extend({ profileId:
 export const redemptionSchema = z
   .object({
     // A code of the wrong format passes validation, so that it is "not recognised" like any other.
-    code: createTextSchema(MAX_ENTERED_CODE_LENGTH).overwrite(normalizeCode),
+    code: enteredCodeSchema,
     subjectType: subjectTypeSchema,
     timeZone: timeZoneSchema,
     isSubjectTypeConfirmed: z.boolean().nullish(),

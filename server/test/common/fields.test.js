@@ -24,6 +24,8 @@ describe('shared fields', () => {
     ['recordedAtSchema', '2027-01-13T12:00:00'],
     ['recordedAtSchema', '2027-01-13T12:00:00+23:00'],
     ['recordedAtSchema', '9999-12-31T23:59:59-12:00'],
+    ['recordedAtSchema', '1970-01-01T00:00:00+01:00'],
+    ['recordedAtSchema', '2999-12-31T23:59:59-12:00'],
     ['timestampSchema', '2027-01-13T12:00:00.00000000000000000000Z'],
     ['timeZoneSchema', 'Mars/Olympus'],
     ['timeZoneSchema', '+01:00'],
