@@ -11,20 +11,20 @@ export async function findFood(db, id) {
   return food;
 }
 
-/** Lists a page in alphabetical order. `cursor` is the last name of the previous page. */
+/** Lists a page in alphabetical order. `cursor` is an id and not a name, as proxies log URLs. */
 export async function listFoods(db, { profileId, cursor, limit }) {
+  const isProfileFood = eq(foods.profileId, profileId);
+  const cursorName = db
+    .select({ normalizedName: foods.normalizedName })
+    .from(foods)
+    .where(and(isProfileFood, eq(foods.id, cursor)));
   const rows = await db
     .select(foodSelection)
     .from(foods)
-    .where(
-      and(
-        eq(foods.profileId, profileId),
-        cursor && gt(foods.normalizedName, normalizeText(cursor)),
-      ),
-    )
+    .where(and(isProfileFood, cursor && gt(foods.normalizedName, cursorName)))
     .orderBy(foods.normalizedName)
     .limit(limit + 1);
-  return buildPage(rows, limit, (food) => food.name);
+  return buildPage(rows, limit, (food) => food.id);
 }
 
 /** Returns `foodsByName`, which maps each of `names` to the profile's food, and `createdCount`. */

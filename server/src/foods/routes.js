@@ -58,7 +58,13 @@ export function createFoodRoutes({ db, realtime, requireProfileAccess }) {
   routes.openapi(listFoodsRoute, async (context) => {
     const query = context.req.valid('query');
     const { user } = context.var;
-    await requireProfileAccess({ user, profileId: query.profileId, action: 'listFoods' });
+    // Not for members: the list includes the foods of an unpublished draft.
+    await requireProfileAccess({
+      user,
+      profileId: query.profileId,
+      action: 'listFoods',
+      role: 'clinician',
+    });
     return context.json(await listFoods(db, query), 200);
   });
 

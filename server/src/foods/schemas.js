@@ -14,7 +14,7 @@ export const foodSchema = z
 
 export const foodPageSchema = createPageSchema(foodSchema, 'FoodPage');
 
-export const foodListQuerySchema = createPageQuerySchema(nameSchema).extend({
+export const foodListQuerySchema = createPageQuerySchema(idSchema).extend({
   profileId: idSchema,
 });
 

@@ -85,6 +85,16 @@ describe('GET /foods', () => {
     expect(firstPage.body.items).toMatchObject([{ name: 'apple' }, { name: 'Bagel' }]);
     expect(lastPage.body).toMatchObject({ items: [{ name: 'Carrot' }], nextCursor: null });
   });
+
+  it('keeps food names out of the cursor', async () => {
+    const { profile, clinician } = await createActiveProfile(server);
+    await createFood(clinician, profile, 'apple');
+    await createFood(clinician, profile, 'carrot');
+
+    const { body } = await clinician.get('/foods', { profileId: profile.id, limit: 1 });
+
+    expect(Buffer.from(body.nextCursor, 'base64url').toString()).not.toContain('apple');
+  });
 });
 
 describe('PATCH /foods/:id', () => {
