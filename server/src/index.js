@@ -1,11 +1,14 @@
 import { systemClock } from './common/clock.js';
-import { runEntryPoint, waitForShutdownSignal } from './common/entryPoint.js';
+import { exitWithError, runEntryPoint, waitForShutdownSignal } from './common/entryPoint.js';
 import { createLogger } from './common/logger.js';
 import { loadConfig } from './config.js';
 import { createDatabase, requireConnection, requireCurrentSchema } from './db/database.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { createPushSender } from './push/pushSender.js';
 import { startServer } from './server.js';
+
+// Node.js would print the whole error, including the bound values of a failed statement.
+process.on('uncaughtException', exitWithError);
 
 await runEntryPoint(async () => {
   const config = loadConfig(process.env);

@@ -54,6 +54,20 @@ describe('src/index.js', () => {
     expect((await serverProcess.waitForExit()).exitCode).toBe(0);
   });
 
+  it('prints no bound value when an unhandled rejection ends the process', async () => {
+    const serverProcess = startEntryPoint(await startSmtpServer(), {
+      NODE_OPTIONS: '--import ./test/support/rejectOnSignal.js',
+    });
+    await waitUntilListening(serverProcess);
+
+    serverProcess.sendSignal('SIGUSR2');
+    const { exitCode, output } = await serverProcess.waitForExit();
+
+    expect(exitCode).toBe(1);
+    expect(output).toContain('select $1');
+    expect(output).not.toContain('MARKER');
+  });
+
   it('refuses to start on a database with pending migrations', async () => {
     const databaseName = `${server.databaseName}_empty`;
     const databaseUrl = await ensureLocalDatabase(databaseName);

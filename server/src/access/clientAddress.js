@@ -5,7 +5,10 @@ const IPV6_GROUP_COUNT = 8;
 const IPV6_PREFIX_GROUP_COUNT = 4;
 
 function getIpv6Prefix(address) {
-  const [head, tail = []] = address.split('::').map((part) => part.split(':').filter(Boolean));
+  const [addressWithoutZone] = address.split('%');
+  const [head, tail = []] = addressWithoutZone
+    .split('::')
+    .map((part) => part.split(':').filter(Boolean));
   const zeroGroups = Array(IPV6_GROUP_COUNT - head.length - tail.length).fill('0');
   return [...head, ...zeroGroups, ...tail].slice(0, IPV6_PREFIX_GROUP_COUNT).join(':');
 }

@@ -1,17 +1,21 @@
 import { ConfigError } from '../config.js';
 import { createLogger } from './logger.js';
 
-/** Runs a program. A ConfigError prints as one line; any failure exits with status 1. */
+/** Exits with status 1. A ConfigError prints as one line; any other goes through the logger. */
+export function exitWithError(error) {
+  if (error instanceof ConfigError) {
+    console.error(error.message);
+  } else {
+    createLogger({ destination: process.stderr }).fatal({ error }, 'program failed');
+  }
+  process.exit(1);
+}
+
 export async function runEntryPoint(runProgram) {
   try {
     await runProgram();
   } catch (error) {
-    if (error instanceof ConfigError) {
-      console.error(error.message);
-    } else {
-      createLogger({ destination: process.stderr }).fatal({ error }, 'program failed');
-    }
-    process.exit(1);
+    exitWithError(error);
   }
 }
 

@@ -19,8 +19,10 @@ import { foodCategoryEnum, planStatusEnum, stepKindEnum } from '../db/schema/ind
 import { PROBLEM_CODES } from './problems.js';
 
 const DAYS_PER_WEEK = 7;
+const MAX_REVISION = 2 ** 31 - 1;
 
-export const revisionSchema = z.int32().min(0);
+// Not z.int32(), which openapi.json would describe as any number.
+export const revisionSchema = z.int().min(0).max(MAX_REVISION);
 export const routineTextSchema = createOptionalTextSchema(MAX_ROUTINE_LENGTH);
 export const foodCategorySchema = z.enum(foodCategoryEnum.enumValues);
 export const stepKindSchema = z.enum(stepKindEnum.enumValues);

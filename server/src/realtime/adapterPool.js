@@ -38,6 +38,10 @@ export function createAdapterPool({ pool, logger, onListening }) {
     pendingQueries.add(pendingQuery);
     try {
       return await pendingQuery;
+    } catch (error) {
+      // The adapter's errorHandler never receives the failure of a large event.
+      logger.warn({ error }, 'Socket.IO adapter query failed');
+      throw error;
     } finally {
       pendingQueries.delete(pendingQuery);
     }

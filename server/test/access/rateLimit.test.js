@@ -94,6 +94,7 @@ describe('limit per IP address', () => {
     [1, '::ffff:192.0.2.1', '::ffff:192.0.2.2', 202],
     [1, '2001:db8::1', '2001:db8:0:0:a:b:c:d', 429],
     [1, '2001:db8::1', '2001:db8:0:1::1', 202],
+    [1, '2001:db8::1', '2001:db8::2%a:b:c:d:e:f:g', 429],
   ])(
     'with trustedProxyCount %i and 120 requests from %s, answers %s with %i',
     async (trustedProxyCount, firstForwardedFor, forwardedFor, expected) => {
