@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { createApiClient } from '../support/apiClient.js';
 import { getFailure, runInParallel } from '../support/responses.js';
@@ -65,6 +65,19 @@ describe('sign-in mail over SMTP', () => {
     const response = await requestSignIn(instance);
 
     expect(getFailure(response)).toEqual([503, 'mail_unavailable']);
+  });
+
+  it('has a default timeout of under 10 seconds', async () => {
+    const { smtpUrl } = await startSmtpServer({ onConnect() {} });
+    const mailer = createSmtpMailer({ smtpUrl, mailFrom: 'no-reply@example.org' });
+    const handleRejection = vi.fn();
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => vi.useRealTimers());
+
+    mailer.sendMail({ to: EMAIL, text: 'Sign in' }).catch(handleRejection);
+    await vi.advanceTimersByTimeAsync(9000);
+
+    expect(handleRejection).toHaveBeenCalledOnce();
   });
 
   it('logs the status of a rejection without the recipient', async () => {

@@ -14,11 +14,12 @@ function appendQuery(path, query = {}) {
 
 /**
  * An HTTP client for `server`, anonymous without `token`. A body is sent as JSON unless it is
- * FormData. Each method resolves to `{ status, headers, body }`, with JSON, text or a Buffer.
+ * FormData or a Blob. Each method resolves to `{ status, headers, body }`, with JSON, text or a
+ * Buffer.
  */
 export function createApiClient(server, { token, headers } = {}) {
   async function sendRequest(method, path, body) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(`${server.url}${path}`, {
       method,
       headers: {
