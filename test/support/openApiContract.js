@@ -2,20 +2,9 @@ import addFormats from 'ajv-formats';
 import Ajv from 'ajv/dist/2020';
 
 import openApiDocument from '../../server/openapi.json';
+import { createResponseCheck } from '../../server/test/support/responseContract';
 
-/** A JSON reviver that makes each body, property and array item refuse undocumented fields. */
-function closeSchemas(key, value) {
-  const closeSchema = (schema) => ({ ...schema, unevaluatedProperties: false });
-  if (key === 'properties') {
-    return Object.fromEntries(
-      Object.entries(value).map(([name, schema]) => [name, closeSchema(schema)]),
-    );
-  }
-  return key === 'schema' || key === 'items' ? closeSchema(value) : value;
-}
-
-const validator = addFormats(new Ajv({ strict: false }));
-validator.addSchema(JSON.parse(JSON.stringify(openApiDocument), closeSchemas), 'openapi');
+const findViolation = createResponseCheck(addFormats(new Ajv({ strict: false })), openApiDocument);
 
 function parseRoute(route) {
   const [method, path] = route.split(' ');
@@ -27,24 +16,12 @@ export function isDocumentedRoute(route) {
   return Boolean(openApiDocument.paths[path]?.[method]);
 }
 
-function findViolation({ route, response: { status, body } }) {
-  const { method, path } = parseRoute(route);
-  const documentedResponse = openApiDocument.paths[path]?.[method]?.responses[status];
-  if (!documentedResponse) {
-    return `${route}: status ${status} is not in openapi.json`;
-  }
-  if (!documentedResponse.content?.['application/json']) {
-    return null;
-  }
-
-  const pointer = ['paths', path, method, 'responses', status, 'content', 'application/json']
-    .map((segment) => encodeURIComponent(String(segment).replaceAll('/', '~1')))
-    .join('/');
-  const isValid = validator.validate(`openapi#/${pointer}/schema`, body);
-  return isValid ? null : `${route} ${status}: ${validator.errorsText()}`;
+function describeViolation({ route, response }) {
+  const violation = findViolation(parseRoute(route), response);
+  return violation && `${route}: ${violation}`;
 }
 
 /** Describes each response in the in-memory server's `requests` that openapi.json does not allow. */
 export function listContractViolations(requests) {
-  return [...new Set(requests.map(findViolation).filter(Boolean))];
+  return [...new Set(requests.map(describeViolation).filter(Boolean))];
 }
