@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { RejectedPhotosSheet } from '../components/photos/RejectedPhotosSheet';
+import { useClinicianNotifications } from '../hooks/useClinicianNotifications';
 import { useMessageThreads } from '../hooks/useMessageThreads';
 import { usePhotoRecovery } from '../hooks/usePhotoRecovery';
 import { CaseloadScreen } from '../screens/clinician/CaseloadScreen';
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator();
 export function ClinicianTabs() {
   const { t } = useTranslation();
   const { totalUnreadCount } = useMessageThreads();
+  useClinicianNotifications();
   usePhotoRecovery();
 
   return (

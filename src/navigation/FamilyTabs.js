@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { RejectedPhotosSheet } from '../components/photos/RejectedPhotosSheet';
+import { useFamilyNotifications } from '../hooks/useFamilyNotifications';
 import { useMessageThreads } from '../hooks/useMessageThreads';
 import { usePhotoRecovery } from '../hooks/usePhotoRecovery';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
@@ -17,6 +18,7 @@ const Tab = createBottomTabNavigator();
 export function FamilyTabs() {
   const { t } = useTranslation();
   const { totalUnreadCount } = useMessageThreads();
+  useFamilyNotifications();
   usePhotoRecovery();
 
   return (

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import { Banner } from '../Banner';
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { Screen } from '../Screen';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -26,6 +27,7 @@ export function MessageThread({ profile, header, composerLabel }) {
         style={styles.fill}
       >
         {header}
+        <NotificationPrompt />
         <View key={profile.id} style={styles.fill}>
           <MessageList ref={listRef} profile={profile} />
           <View style={styles.footer}>
