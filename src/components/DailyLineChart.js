@@ -5,7 +5,8 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { colors, fontFamilies, typography } from '../constants/theme';
 
 const MAX_FONT_SCALE = 1.3;
-const MAX_DOT_COUNT = 31;
+const MAX_DOT_COUNT = 28;
+const MAX_FULLY_LABELED_POINT_COUNT = 7;
 const DOT_STYLE = { radius: 4, strokeWidth: 2.5, fill: 'background', stroke: 'series' };
 
 /**
@@ -36,7 +37,7 @@ export function DailyLineChart({ points, axisLabels, formatDate, color, height, 
             height={height}
             yDomain={[Math.min(...axisValues), Math.max(...axisValues)]}
             dots={points.length <= MAX_DOT_COUNT && DOT_STYLE}
-            labelMinGap={4}
+            labelMinGap={points.length <= MAX_FULLY_LABELED_POINT_COUNT ? 4 : 24}
             referenceLines={axisValues.map((value) => ({
               y: value,
               color: colors.divider,
@@ -53,7 +54,8 @@ export function DailyLineChart({ points, axisLabels, formatDate, color, height, 
               },
             }}
             formatXLabel={(date) => formatDate(date)}
-            formatYLabel={(value) => axisLabels[value] ?? ''}
+            // The no-break space separates a label from a dot on the axis.
+            formatYLabel={(value) => `${axisLabels[value] ?? ''}\u00A0`}
           />
         </View>
       )}

@@ -8,8 +8,8 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { FoodIcon } from './FoodIcon';
 
-const ICON_SIZE = 48;
-const ARROW_SIZE = 18;
+const ICON_SIZE = 44;
+const ARROW_SIZE = 16;
 
 function describeFood({ name, category, level = null }) {
   if (category === 'safe') {
@@ -70,6 +70,6 @@ export function FoodChain({ foods, currentFoodId, onFoodPress }) {
 
 const styles = StyleSheet.create({
   chain: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  food: { alignItems: 'center', gap: spacing.xs, width: '25%', minWidth: 72, paddingHorizontal: 2 },
+  food: { alignItems: 'center', gap: spacing.xs, width: '25%', minWidth: 64, paddingHorizontal: 2 },
   arrow: { position: 'absolute', top: (ICON_SIZE - ARROW_SIZE) / 2, left: -ARROW_SIZE / 2 },
 });

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { colors } from '../../constants/theme';
+import { useSession } from '../../context/SessionContext';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useMealLogLink } from '../../hooks/useMealLogLink';
-import { formatRelativeDate } from '../../utils/dateLabels';
+import { formatCalendarDate, formatRelativeDate } from '../../utils/dateLabels';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -18,15 +19,21 @@ const COLLAPSED_OFFER_COUNT = 5;
 
 function OfferRow({ offer }) {
   const { t } = useTranslation();
+  const { user } = useSession();
   const currentDate = useCurrentDate();
   const { openMealLog, isLoading } = useMealLogLink();
   const isMeal = offer.source === 'meal';
+  // The date on a clinician's phone can differ from the family's, so "Today" could be wrong.
+  const dateLabel =
+    user.role === 'clinician'
+      ? formatCalendarDate(offer.date)
+      : formatRelativeDate(offer.date, currentDate);
 
   return (
     <ListRow
       title={t(`levels.full.${offer.level}`)}
       subtitle={joinDetails(
-        formatRelativeDate(offer.date, currentDate),
+        dateLabel,
         isMeal ? t(`meals.types.${offer.mealType}`) : offer.stepTitle,
       )}
       trailing={isLoading ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined}

@@ -35,6 +35,7 @@ export function PatientDiaryTab({ profile }) {
 
   return (
     <ScreenList
+      tabIndex={0}
       query={query}
       data={groupEntriesByDate(entries)}
       keyExtractor={(day) => day.date}

@@ -73,11 +73,7 @@ export function DiaryScreen({ route }) {
         </Card>
         <DiaryTagsCard control={control} kind={kind} />
         <NoteCard control={control}>
-          <IconText icon="visibility">
-            {profile.members.length > 1
-              ? t('diary.readers.careTeamOnly')
-              : t('diary.readers.careTeam')}
-          </IconText>
+          <IconText icon="visibility">{t('diary.readers')}</IconText>
           {!isOnline && !entry && <IconText icon="cloud-off">{t('diary.offlineNotice')}</IconText>}
         </NoteCard>
       </ScreenScrollView>
