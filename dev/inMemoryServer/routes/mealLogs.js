@@ -40,8 +40,18 @@ function listMealLogs({ db, user, query }) {
   return { status: 200, body: getPage(mealLogs, query) };
 }
 
+function getMealLog({ db, user, params }) {
+  const mealLog = db.mealLogs.find(({ id }) => id === params.id);
+  if (!mealLog) {
+    throw new ApiError(404, 'not_found');
+  }
+  requireProfileAccess(db, user, mealLog.profileId);
+  return { status: 200, body: mealLog };
+}
+
 export const mealLogRoutes = {
   'GET /meal-logs': listMealLogs,
+  'GET /meal-logs/{id}': getMealLog,
   'POST /meal-logs': saveMealLog,
   'PUT /meal-logs/{id}': saveMealLog,
   'DELETE /meal-logs/{id}': (request) => deleteRecord(request, request.db.mealLogs),
