@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listCaseload } from '../api/caseload';
@@ -6,14 +5,14 @@ import { useApiClient } from '../context/SessionContext';
 import { CASELOAD_QUERY_KEY } from '../services/cache/queryKeys';
 import { buildCaseloadRows } from '../utils/caseload';
 import { useDebouncedValue } from './useDebouncedValue';
+import { usePagedQuery } from './usePagedQuery';
 
 function useCaseloadPages(params, queryOptions) {
   const client = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...CASELOAD_QUERY_KEY, params],
-    queryFn: ({ pageParam }) => listCaseload(client, { ...params, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => listCaseload(client, { ...params, cursor }),
+    select: (data) => data.pages,
     ...queryOptions,
   });
 }
@@ -32,8 +31,8 @@ export function useCaseload({ status, search }) {
   );
 
   const query = isServerSearch ? searchQuery : listQuery;
-  const pages = query.data?.pages;
+  const pages = query.data;
   const rows = useMemo(() => buildCaseloadRows(pages ?? [], search), [pages, search]);
 
-  return { query, rows, totalCount: listQuery.data?.pages[0].totalCount };
+  return { query, rows, totalCount: listQuery.data?.[0].totalCount };
 }

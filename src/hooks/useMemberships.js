@@ -1,18 +1,14 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
 import { addClinician, listClinicians, removeClinician, removeMember } from '../api/memberships';
 import { useApiClient } from '../context/SessionContext';
+import { usePagedQuery } from './usePagedQuery';
 import { useProfileMutation } from './useProfiles';
 
 /** The paged query of the clinicians of the user's clinic. `data` is a flat list. */
 export function useClinicians() {
   const client = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['clinicians'],
-    queryFn: ({ pageParam }) => listClinicians(client, { cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    fetchPage: (cursor) => listClinicians(client, { cursor }),
   });
 }
 

@@ -1,19 +1,15 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
 import { createInvite, listInvites, revokeInvite } from '../api/invites';
 import { useApiClient } from '../context/SessionContext';
 import { getProfileQueryKey } from '../services/cache/queryKeys';
+import { usePagedQuery } from './usePagedQuery';
 import { useProfileMutation } from './useProfiles';
 
 /** The paged query of the profile's invites. `data` is a flat list, newest first. */
 export function useProfileInvites(profileId) {
   const client = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: getProfileQueryKey(profileId, 'invites'),
-    queryFn: ({ pageParam }) => listInvites(client, { profileId, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    fetchPage: (cursor) => listInvites(client, { profileId, cursor }),
   });
 }
 

@@ -26,3 +26,9 @@ function renderValue(value) {
 export function html(strings, ...values) {
   return new HtmlFragment(strings.map((text, index) => text + renderValue(values[index])).join(''));
 }
+
+/** Returns `text` as a CSS string for an `html` template, with every code point escaped. */
+export function quoteCssString(text) {
+  const escapes = [...text].map((character) => `\\${character.codePointAt(0).toString(16)}`);
+  return new HtmlFragment(`"${escapes.join('')}"`);
+}

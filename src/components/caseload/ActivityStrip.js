@@ -14,7 +14,7 @@ export function ActivityStrip({ activity }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  day: { width: 7, height: 7, borderRadius: radii.full, backgroundColor: colors.outlineLight },
+  strip: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  day: { width: 6, height: 6, borderRadius: radii.full, backgroundColor: colors.outlineLight },
   logged: { height: 18, backgroundColor: colors.primaryLight },
 });

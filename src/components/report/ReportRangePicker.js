@@ -69,7 +69,7 @@ function DateButton({ label, date, onPress }) {
     >
       <View style={styles.text}>
         <AppText variant="caption">{label}</AppText>
-        <AppText variant="bodyBold">{date}</AppText>
+        <AppText variant="secondaryBold">{date}</AppText>
       </View>
       <Icon name="calendar-today" size={18} color={colors.primary} />
     </Touchable>

@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { sortReportFoods } from '../../utils/visitReport/foods';
-import {
-  buildReportTiles,
-  formatFoodProgress,
-  formatPracticeCounts,
-} from '../../utils/visitReport/labels';
+import { buildReportTiles, formatPracticeCounts } from '../../utils/visitReport/labels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DividedList } from '../DividedList';
@@ -30,14 +26,7 @@ function renderStep(step) {
 }
 
 function renderFood(food) {
-  return (
-    <ListRow
-      key={food.foodId}
-      leading={<LevelRing level={food.bestLevel} size={40} />}
-      title={food.name}
-      subtitle={formatFoodProgress(food)}
-    />
-  );
+  return <ReportFoodRow key={food.foodId} food={food} />;
 }
 
 export function ReportSummary({ report }) {
@@ -73,6 +62,26 @@ export function ReportSummary({ report }) {
         />
       </Card>
     </>
+  );
+}
+
+function ReportFoodRow({ food }) {
+  const { t } = useTranslation();
+
+  return (
+    <ListRow
+      leading={<LevelRing level={food.bestLevel} size={40} />}
+      title={food.name}
+      subtitle={t('report.foods.levels', {
+        firstLevel: t(`levels.inline.${food.firstLevel}`),
+        bestLevel: t(`levels.inline.${food.bestLevel}`),
+      })}
+      trailing={
+        <AppText variant="caption">
+          {t('report.foods.offerCount', { count: food.offerCount })}
+        </AppText>
+      }
+    />
   );
 }
 

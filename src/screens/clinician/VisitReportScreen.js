@@ -19,7 +19,7 @@ import { colors } from '../../constants/theme';
 import { useVisitReport } from '../../hooks/useVisitReport';
 import { buildRange } from '../../utils/visitReport/range';
 
-const PRESET_DAY_COUNTS = [14, 30, 90];
+const PRESET_DAY_COUNTS = [30, 90];
 
 /** `preset` is 'default', one of PRESET_DAY_COUNTS, or null for dates from the picker. */
 const DEFAULT_SELECTION = { preset: 'default', range: null };
@@ -66,7 +66,7 @@ function VisitReport({ profile }) {
       header={
         <ScreenHeader
           title={t('report.title')}
-          subtitle={t('common.forProfile', { name: profile.displayName })}
+          subtitle={t('report.subtitle', { name: profile.displayName })}
         />
       }
       actions={

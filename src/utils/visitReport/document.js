@@ -10,7 +10,7 @@ import {
   renderPracticeSection,
   renderScoresSection,
 } from './sections';
-import { REPORT_STYLESHEET } from './stylesheet';
+import { renderPageFooter, REPORT_STYLESHEET } from './stylesheet';
 
 function formatPlanVersions(planVersions) {
   if (planVersions.length === 0) {
@@ -43,17 +43,16 @@ export function buildReportDocument({ report, clinicName, creationDate, hasNotes
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${joinDetails(t('report.title'), displayName)}</title>
         ${REPORT_STYLESHEET}
+        ${renderPageFooter(joinDetails(displayName, formatReportPeriod(report)))}
       </head>
       <body>
         <header>
           <p class="masthead"><span>${t('report.title')}</span><span>${clinicName}</span></p>
           <h1>${displayName}</h1>
           <p class="muted">${details}</p>
+          <p class="caption">${t('report.created', { date: formatReportDate(creationDate) })}</p>
         </header>
-        <p class="caption notice">
-          ${t('report.sourceNotice')}
-          ${t('report.created', { date: formatReportDate(creationDate) })}
-        </p>
+        <p class="caption notice">${t('report.sourceNotice')}</p>
         <div class="tiles">${buildReportTiles(report).map(renderTile)}</div>
         ${[
           renderPracticeSection(report.practice),

@@ -43,15 +43,6 @@ export function formatPracticeCounts({
     .join(', ');
 }
 
-/** "5 offers, first: looked, best: touched" */
-export function formatFoodProgress({ offerCount, firstLevel, bestLevel }) {
-  return t('report.foods.progress', {
-    count: offerCount,
-    firstLevel: t(`levels.inline.${firstLevel}`),
-    bestLevel: t(`levels.inline.${bestLevel}`),
-  });
-}
-
 export function describeCalmness({ average, mealCount }) {
   if (average === null) {
     return t('report.calmness.empty');

@@ -4,7 +4,6 @@ import { sortReportFoods } from './foods';
 import {
   describeCalmness,
   describeDiary,
-  formatFoodProgress,
   formatPracticeCounts,
   formatReportPeriod,
 } from './labels';
@@ -17,6 +16,15 @@ function describePractice(practice) {
   }
   const counts = formatPracticeCounts(practice);
   return t('report.paragraph.practice', { percent: practice.percent, counts });
+}
+
+/** "5 offers, first: looked, best: touched" */
+function formatFoodProgress({ offerCount, firstLevel, bestLevel }) {
+  return t('report.foods.progress', {
+    count: offerCount,
+    firstLevel: t(`levels.inline.${firstLevel}`),
+    bestLevel: t(`levels.inline.${bestLevel}`),
+  });
 }
 
 function describeExploredFoods(foods) {

@@ -90,17 +90,21 @@ export function renderNewSafeFoodsSection(foods) {
   return renderSection(t('report.newSafeFoods'), renderParagraph(joinDetails(...labels)));
 }
 
+function describeDiaryAuthor({ authorId, authorName, average, entryCount }) {
+  return t('report.diary.author', {
+    name: getAuthorLabel({ authorName, createdBy: authorId }),
+    average: formatAverage(average),
+    count: entryCount,
+  });
+}
+
 export function renderScoresSection({ calmness, diary }) {
-  const authorRows = diary.authors.map(({ authorId, authorName, average, entryCount }) => [
-    getAuthorLabel({ authorName, createdBy: authorId }),
-    formatAverage(average),
-    entryCount,
-  ]);
+  const authorLabels = diary.authors.map(describeDiaryAuthor);
   return renderSection(
     t(`report.scoresTitle.${diary.kind ?? 'caregiverStress'}`),
     renderParagraph(describeCalmness(calmness)),
     renderParagraph(describeDiary(diary)),
-    authorRows.length > 1 && renderTable({ author: 47, average: 23, entries: 30 }, authorRows),
+    authorLabels.length > 1 && renderParagraph(joinDetails(...authorLabels), 'caption legend'),
   );
 }
 

@@ -1,5 +1,5 @@
 import { colors, levelTones, tones } from '../../constants/theme';
-import { html } from '../html';
+import { html, quoteCssString } from '../html';
 
 function buildToneRule(className, { color, containerColor }) {
   return `.${className} { color: ${color}; background: ${containerColor}; }`;
@@ -14,11 +14,6 @@ export const REPORT_STYLESHEET = html`
   <style>
     @page {
       margin: 48pt;
-      @bottom-right {
-        content: counter(page) ' / ' counter(pages);
-        color: ${colors.textMuted};
-        font: 8pt sans-serif;
-      }
     }
     * {
       box-sizing: border-box;
@@ -125,3 +120,19 @@ export const REPORT_STYLESHEET = html`
     ${TONE_RULES}
   </style>
 `;
+
+/** Prints `text` and the page number on every page, where the engine supports margin boxes. */
+export function renderPageFooter(text) {
+  return html`<style>
+    @page {
+      color: ${colors.textMuted};
+      font: 8pt sans-serif;
+      @bottom-left {
+        content: ${quoteCssString(text)};
+      }
+      @bottom-right {
+        content: counter(page) ' / ' counter(pages);
+      }
+    }
+  </style>`;
+}
