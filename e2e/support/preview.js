@@ -18,6 +18,8 @@ export async function openPreview(context, server) {
       return route.fulfill({ path: path.join(EXPORT_DIRECTORY, fileName) });
     },
   );
+  // Chromium treats a page served from disk as public, so its socket to `server` needs permission.
+  await context.grantPermissions(['local-network-access'], { origin: server.url });
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
