@@ -9,14 +9,14 @@ import {
 } from '../api/profiles';
 import { useApiClient } from '../context/SessionContext';
 import { invalidateProfileLists, invalidateProfileQueries } from '../services/cache/invalidation';
-import { getProfileQueryKey } from '../services/cache/queryKeys';
+import { getProfileDetailQueryKey } from '../services/cache/queryKeys';
 import { getDeviceTimeZone } from '../utils/deviceTime';
 
 /** The query of GET /profiles/{id}. */
 export function useProfile(profileId) {
   const client = useApiClient();
   return useQuery({
-    queryKey: getProfileQueryKey(profileId, 'detail'),
+    queryKey: getProfileDetailQueryKey(profileId),
     queryFn: () => getProfile(client, { profileId }),
   });
 }

@@ -2,26 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useProfile } from '../../hooks/useProfiles';
-import { useSocketEvent } from '../../hooks/useSocketEvent';
 import { CountBadge } from '../CountBadge';
 import { IconButton } from '../IconButton';
 
-export function ThreadButton({ profileId }) {
+export function ThreadButton({ profile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: profile, refetch } = useProfile(profileId);
-  const count = profile?.unreadCount;
+  const { id: profileId, unreadCount: count } = profile;
   const title = t('tabs.messages');
-
-  function handleMessageEvent(event) {
-    if (event.profileId === profileId) {
-      refetch();
-    }
-  }
-
-  useSocketEvent('message:new', handleMessageEvent);
-  useSocketEvent('message:read', handleMessageEvent);
 
   return (
     <View>

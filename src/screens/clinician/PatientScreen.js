@@ -84,7 +84,7 @@ function PatientHeader({ profile, children }) {
       )}
       trailing={
         <>
-          <ThreadButton profileId={profile.id} />
+          <ThreadButton profile={profile} />
           <PatientMenu profile={profile} />
         </>
       }

@@ -1,6 +1,7 @@
 import {
   CASELOAD_QUERY_KEY,
   getMessagesQueryKey,
+  getProfileDetailQueryKey,
   getProfileQueryKey,
   ME_QUERY_KEY,
   MESSAGE_THREADS_QUERY_KEY,
@@ -19,9 +20,14 @@ export function invalidateProfileQueries(queryClient, profileId) {
   return restartQueries(queryClient, getProfileQueryKey(profileId));
 }
 
-/** Refetches a profile's messages and the lists that show its unread count. */
+/** Refetches a profile's messages and the queries that hold its unread count. */
 export function invalidateThreadQueries(queryClient, profileId) {
-  const queryKeys = [getMessagesQueryKey(profileId), MESSAGE_THREADS_QUERY_KEY, CASELOAD_QUERY_KEY];
+  const queryKeys = [
+    getMessagesQueryKey(profileId),
+    getProfileDetailQueryKey(profileId),
+    MESSAGE_THREADS_QUERY_KEY,
+    CASELOAD_QUERY_KEY,
+  ];
   return Promise.all(queryKeys.map((queryKey) => restartQueries(queryClient, queryKey)));
 }
 

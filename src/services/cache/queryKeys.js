@@ -18,6 +18,10 @@ export function getMessagesQueryKey(profileId) {
   return getProfileQueryKey(profileId, 'messages');
 }
 
+export function getProfileDetailQueryKey(profileId) {
+  return getProfileQueryKey(profileId, 'detail');
+}
+
 export function getTodayQueryKey(profileId, date) {
   return getProfileQueryKey(profileId, 'today', date);
 }
