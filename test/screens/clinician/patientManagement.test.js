@@ -1,9 +1,8 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Platform } from 'react-native';
 
 import { createActiveProfile, createClinician } from '../../support/factories';
-import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { fillField, pickDateTime, pressButton, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { buildVisitReport } from '../../support/reportFixtures';
 import { dropResponses } from '../../support/serverFaults';
@@ -170,11 +169,7 @@ describe('VisitReportScreen', () => {
     const { server } = await renderVisitReport();
 
     await pressButton('From Jan 7, 2027. Change');
-    const picker = await screen.findByTestId('dateTimePicker');
-    await fireEventAsync(picker, 'valueChange', {}, new Date(2026, 11, 20));
-    if (Platform.OS === 'ios') {
-      await pressButton('Done');
-    }
+    await pickDateTime(new Date(2026, 11, 20));
 
     expect(listRequests(server, 'GET /reports/visit').at(-1).query).toMatchObject({
       startDate: '2026-12-20',
