@@ -19,6 +19,22 @@ async function publishMessage({ server, profile }, fields) {
   await act(async () => createMessage(server, { profile, ...fields }));
 }
 
+describe('the permission prompt in a thread', () => {
+  it.each([
+    ['Turn on', 'granted'],
+    ['Not now', 'undetermined'],
+  ])('closes on "%s" with the permission %s', async (buttonName, expectedPermission) => {
+    const { server, user } = createFamilyFixture();
+    const { services } = await renderApp({ server, user });
+    await pressControl('tab', 'Messages');
+
+    await pressButton(buttonName);
+
+    expect(screen.queryByText('Get notified of replies')).toBeNull();
+    expect(services.push.state.permission).toBe(expectedPermission);
+  });
+});
+
 describe('without a gateway', () => {
   it('presents a local notification and obtains no device token', async () => {
     const fixture = createFamilyFixture();
@@ -133,27 +149,43 @@ describe('tapping a notification', () => {
     expect(await screen.findByText('About Leo')).toBeOnTheScreen();
   });
 
-  it('opens the thread from a cold start', async () => {
-    const fixture = createSiblingFixture();
+  async function launchFromNotification(fixture) {
     const app = await launchApp(fixture);
     await app.quitApp();
-
     app.push.tapNotification(fixture.notification);
     await app.launchApp();
+    return app;
+  }
+
+  it('opens the thread from a cold start', async () => {
+    await launchFromNotification(createSiblingFixture());
 
     expect(await screen.findByText('About Leo')).toBeOnTheScreen();
   });
 
-  it('keeps the profile of a changed form when the user keeps editing', async () => {
+  it('suppresses a push for the thread that a cold start opened', async () => {
+    const fixture = createSiblingFixture();
+    const { push } = await launchFromNotification(fixture);
+    await screen.findByText('About Leo');
+
+    push.emitNotification(fixture.notification);
+
+    expect(push.state.presentedNotifications).toEqual([]);
+  });
+
+  it.each([
+    ['Keep editing', /For Maya/],
+    ['Leave', 'About Leo'],
+  ])('over a changed form, "%s" shows %s', async (buttonName, expectedText) => {
     const fixture = createSiblingFixture();
     const { push } = await launchApp(fixture);
     await pressButton('Log meal');
     await fillField('Note (optional)', 'Sat with us');
 
     await act(async () => push.tapNotification(fixture.notification));
-    await pressButton('Keep editing');
+    await pressButton(buttonName);
 
-    expect(await screen.findByText(/For Maya/)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it("opens a clinician's Thread from a cold start", async () => {
@@ -161,11 +193,8 @@ describe('tapping a notification', () => {
     const user = createClinician(server);
     const profile = createActiveProfile(server, { clinicians: [user] });
     createMessage(server, { profile, sender: profile.members[0], body: 'A question' });
-    const app = await launchApp({ server, user });
-    await app.quitApp();
 
-    app.push.tapNotification({ profileId: profile.id });
-    await app.launchApp();
+    await launchFromNotification({ server, user, notification: { profileId: profile.id } });
 
     expect(await screen.findByText('A question')).toBeOnTheScreen();
   });

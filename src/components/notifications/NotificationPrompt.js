@@ -39,20 +39,18 @@ export function NotificationPrompt() {
       >
         {t('notifications.prompt.message')}
       </IconText>
-      <View style={styles.actions}>
-        <Button
-          isCompact
-          variant="text"
-          label={t('notifications.prompt.accept')}
-          onPress={acceptPrompt}
-        />
-        <IconButton
-          variant="plain"
-          icon="close"
-          label={t('notifications.prompt.dismiss')}
-          onPress={dismissPrompt}
-        />
-      </View>
+      <Button
+        isCompact
+        variant="text"
+        label={t('notifications.prompt.accept')}
+        onPress={acceptPrompt}
+      />
+      <IconButton
+        variant="plain"
+        icon="close"
+        label={t('notifications.prompt.dismiss')}
+        onPress={dismissPrompt}
+      />
     </View>
   );
 }
@@ -60,7 +58,6 @@ export function NotificationPrompt() {
 const styles = StyleSheet.create({
   prompt: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     marginHorizontal: spacing.lg,
     marginBottom: spacing.sm,
@@ -68,6 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceTranslucent,
   },
-  text: { maxWidth: '100%', paddingVertical: spacing.sm },
-  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  text: { flex: 1, paddingVertical: spacing.xs },
 });
