@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { getFailure } from '../support/responses.js';
 import {
@@ -75,6 +75,37 @@ describe.each(Object.entries(OPERATION_ACCESS))('%s', (operationId, [status, all
       );
       expect(JSON.stringify(response.body)).not.toContain(MARKER);
       expect(await dumpRows(server)).toEqual(initialRows);
+    },
+  );
+});
+
+describe('the care team of an archived profile', () => {
+  const allowedWrites = ['archiveProfile', 'restoreProfile', 'markMessagesRead'];
+  const operations = OPERATIONS.filter(({ operationId }) => {
+    const [, allowedCallers = []] = OPERATION_ACCESS[operationId] ?? [];
+    return allowedCallers.includes('clinician') && !allowedCallers.includes('unlistedColleague');
+  });
+
+  function isAllowed({ method, operationId }) {
+    return method === 'get' || allowedWrites.includes(operationId);
+  }
+
+  beforeEach(async () => {
+    await sendValidRequest('clinician', 'archiveProfile');
+  });
+
+  it.each(operations.filter(isAllowed))('can call $operationId', async ({ operationId }) => {
+    const response = await sendValidRequest('clinician', operationId);
+
+    expect(response.status).toBeLessThan(300);
+  });
+
+  it.each(operations.filter((operation) => !isAllowed(operation)))(
+    'cannot call $operationId',
+    async ({ operationId }) => {
+      const response = await sendValidRequest('clinician', operationId);
+
+      expect(getFailure(response)).toEqual([403, 'profile_archived']);
     },
   );
 });
