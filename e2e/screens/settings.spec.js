@@ -227,13 +227,34 @@ test.describe('Delete account', () => {
   });
 });
 
-test('Lock screen', async ({ server, openApp }) => {
-  const { clinician } = await createActiveProfile(server);
-  const page = await openApp(clinician.user);
-  await page.evaluate(() => localStorage.setItem('localAuthenticationOutcome', 'canceled'));
+test.describe('Lock screen', () => {
+  async function reloadWithCanceledPrompt(page) {
+    await page.evaluate(() => localStorage.setItem('localAuthenticationOutcome', 'canceled'));
+    await page.reload();
+  }
 
-  await page.reload();
+  test('default', async ({ server, openApp }) => {
+    const { clinician } = await createActiveProfile(server);
+    const page = await openApp(clinician.user);
 
-  await expect(page.getByRole('heading', { name: 'Sideplate is locked' })).toBeVisible();
-  await captureScreenVariants(page, 'app-lock');
+    await reloadWithCanceledPrompt(page);
+
+    await expect(page.getByRole('heading', { name: 'Sideplate is locked' })).toBeVisible();
+    await captureScreenVariants(page, 'app-lock');
+  });
+
+  test('sign-out with an unsent entry', async ({ openDemoApp }) => {
+    const page = await openDemoApp('jordan@example.org');
+    await openSettings(page, 'Privacy and security');
+    await page.getByRole('switch', { name: 'App lock' }).click();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('tab', { name: 'Today' }).click();
+    await logOfflineMeal(page);
+    await reloadWithCanceledPrompt(page);
+
+    await page.getByRole('button', { name: 'Sign out' }).click();
+
+    await expect(page.getByRole('button', { name: 'Discard and sign out' })).toBeVisible();
+    await captureScreen(page, 'app-lock-sign-out');
+  });
 });

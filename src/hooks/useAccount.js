@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { setPassword, updateMe } from '../api/account';
-import { updateClinic } from '../api/clinicSettings';
+import { updateClinic } from '../api/clinic';
 import { useApiClient } from '../context/SessionContext';
 import { getMeQueryOptions } from '../services/cache/meQuery';
 import { ME_QUERY_KEY, PROFILES_QUERY_KEY } from '../services/cache/queryKeys';

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import { exportAccountData, listProfileViews } from '../api/privacy';
 import { useServices } from '../context/ServicesContext';
@@ -6,6 +6,7 @@ import { useApiClient } from '../context/SessionContext';
 import { getProfileQueryKey } from '../services/cache/queryKeys';
 import { getDeviceDate } from '../utils/deviceTime';
 import { groupViewsByDate } from '../utils/profileViews';
+import { usePagedQuery } from './usePagedQuery';
 
 function selectViewGroups({ pages }) {
   return groupViewsByDate(pages.flatMap((page) => page.items));
@@ -15,11 +16,9 @@ function selectViewGroups({ pages }) {
 export function useProfileViews(profileId) {
   const client = useApiClient();
 
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: getProfileQueryKey(profileId, 'views'),
-    queryFn: ({ pageParam }) => listProfileViews(client, { profileId, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => listProfileViews(client, { profileId, cursor }),
     select: selectViewGroups,
     // No socket event reports a view.
     staleTime: 0,

@@ -1,8 +1,9 @@
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { getErrorStatus } from '../api/errors';
 import { listSessions, revokeSession } from '../api/sessions';
 import { useApiClient } from '../context/SessionContext';
+import { usePagedQuery } from './usePagedQuery';
 
 const SESSIONS_QUERY_KEY = ['sessions'];
 
@@ -16,11 +17,9 @@ function selectSessions({ pages }) {
 export function useSessions() {
   const client = useApiClient();
 
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: SESSIONS_QUERY_KEY,
-    queryFn: ({ pageParam }) => listSessions(client, { cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => listSessions(client, { cursor }),
     select: selectSessions,
     // No socket event reports a sign-in on another device.
     staleTime: 0,

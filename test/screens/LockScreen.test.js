@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { setAppState } from '../support/appState';
 import { createClinician } from '../support/factories';
@@ -121,6 +122,19 @@ describe('on return from the background', () => {
     expect(screen.queryByText('Delete your account?')).toBeNull();
     expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    it('leaves the app on the back button instead of closing the covered screen', async () => {
+      const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+      await renderClinicianApp(createPasscodeServices([true]));
+      await openSettingsRow('Privacy and security');
+      await suspendApp(60_000);
+
+      DeviceEventEmitter.emit('hardwareBackPress');
+
+      expect(exitApp).toHaveBeenCalledTimes(1);
+    });
+  }
 
   it("keeps a form's text across a lock", async () => {
     await renderClinicianApp(createPasscodeServices([true, false, true]));

@@ -25,7 +25,7 @@ export function FamilyProfileCards() {
     <>
       <IdentityCard
         name={profile.displayName}
-        subtitle={t(`settings.profile.relationship.${profile.subjectType}`)}
+        details={[t(`settings.profile.relationship.${profile.subjectType}`)]}
       >
         {otherProfiles.map(({ id, displayName }) => (
           <ListRow
@@ -57,7 +57,7 @@ export function FamilyProfileCards() {
           icon="apartment"
           tone="neutral"
           title={clinicName}
-          subtitle={replyHours && t('settings.profile.replyHours', { replyHours })}
+          subtitle={replyHours && t('messages.replyHours', { replyHours })}
         />
       </SettingsCard>
       {otherMembers.length > 0 && (

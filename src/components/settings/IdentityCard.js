@@ -5,8 +5,8 @@ import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { SettingsCard } from './SettingsCard';
 
-/** The large avatar and name at the top of Profile. `children` are rows below them. */
-export function IdentityCard({ name, title = name, subtitle, children }) {
+/** A large avatar and name, with one line per non-empty `details` item. `children` are rows. */
+export function IdentityCard({ name, title = name, details, children }) {
   return (
     <SettingsCard>
       <View style={styles.identity}>
@@ -15,7 +15,11 @@ export function IdentityCard({ name, title = name, subtitle, children }) {
           <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
-          <AppText variant="secondary">{subtitle}</AppText>
+          {details.filter(Boolean).map((detail, index) => (
+            <AppText key={index} variant="secondary">
+              {detail}
+            </AppText>
+          ))}
         </View>
       </View>
       {children}

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { useSession } from '../../context/SessionContext';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { formatRelativeDate, formatTime } from '../../utils/dateLabels';
@@ -9,6 +11,7 @@ import { SettingsCard } from './SettingsCard';
 
 /** The `views` of one `date`. */
 export function ProfileViewsCard({ date, views }) {
+  const { t } = useTranslation();
   const { user } = useSession();
   const currentDate = useCurrentDate();
 
@@ -19,7 +22,10 @@ export function ProfileViewsCard({ date, views }) {
           key={String(view.viewerId)}
           leading={<Avatar name={view.viewerName} />}
           title={getViewerName(view, user.id)}
-          subtitle={joinDetails(view.viewerTitle, formatTime(view.lastViewedAt))}
+          subtitle={joinDetails(
+            view.viewerTitle ?? t(`settings.views.role.${view.viewerRole}`),
+            formatTime(view.lastViewedAt),
+          )}
         />
       ))}
     </SettingsCard>

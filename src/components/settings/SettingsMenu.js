@@ -6,6 +6,7 @@ import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { useSession } from '../../context/SessionContext';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { useSignOut } from '../../hooks/useSignOut';
+import { joinDetails } from '../../utils/text';
 import { ListRow } from '../ListRow';
 import { NotificationsRow } from '../notifications/NotificationsRow';
 import { SettingsCard } from './SettingsCard';
@@ -46,7 +47,7 @@ export function SettingsMenu() {
         <ListRow
           icon="badge"
           title={t(`settings.name.title.${user.role}`)}
-          subtitle={user.name ?? t('settings.notSet')}
+          subtitle={joinDetails(user.name, user.title) || t('settings.notSet')}
           onPress={() => openSettings('AccountName')}
         />
         {isClinician && (

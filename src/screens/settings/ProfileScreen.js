@@ -10,7 +10,6 @@ import { SettingsMenu } from '../../components/settings/SettingsMenu';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { useSession } from '../../context/SessionContext';
 import { useMe } from '../../hooks/useAccount';
-import { joinDetails } from '../../utils/text';
 
 /** A tab for families and clinicians, and a pushed screen for an account with no active profile. */
 export function ProfileScreen() {
@@ -29,10 +28,8 @@ export function ProfileScreen() {
           <IdentityCard
             name={user.name}
             title={user.name ?? t('settings.profile.unnamedAccount')}
-            subtitle={
-              isClinician
-                ? joinDetails(user.title, user.clinic.name)
-                : t('settings.profile.notConnected')
+            details={
+              isClinician ? [user.title, user.clinic.name] : [t('settings.profile.notConnected')]
             }
           />
         )}
