@@ -8,7 +8,13 @@ export function SwitchRow({ title, isOn, isDisabled = false, onChange, ...rowPro
     <ListRow
       title={title}
       trailing={
-        <Switch aria-label={title} value={isOn} disabled={isDisabled} onValueChange={onChange} />
+        <Switch
+          accessible
+          aria-label={title}
+          value={isOn}
+          disabled={isDisabled}
+          onValueChange={onChange}
+        />
       }
       {...rowProps}
     />

@@ -26,11 +26,13 @@ function renderClinicianApp(services) {
   return renderApp({ server, user: createClinician(server), services });
 }
 
+/** Backdates the background event. A future time would delay the cache's throttled write. */
 async function suspendApp(durationMs) {
+  const backgroundTimeMs = Date.now() - durationMs;
+  const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(backgroundTimeMs);
   await setAppState('background');
-  const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
-  await setAppState('active');
   dateSpy.mockRestore();
+  await setAppState('active');
 }
 
 async function openSettingsRow(name) {
@@ -161,12 +163,13 @@ describe('setting', () => {
   });
 
   it('stays enabled when the prompt to disable it fails', async () => {
-    await renderClinicianApp(createPasscodeServices([true, false]));
+    const app = await renderClinicianApp(createPasscodeServices([true, false]));
     await openSettingsRow('Privacy and security');
-
     await setSwitch('App lock', false);
 
-    expect(screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
+    await app.restartApp();
+
+    expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen();
   });
 });
 
