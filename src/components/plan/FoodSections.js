@@ -2,13 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EDITOR_FOOD_CATEGORIES, FOOD_CATEGORY_STYLES } from '../../constants/plans';
 import { listFoodChains } from '../../utils/foodChains';
-import { formatTarget } from '../../utils/plan/labels';
-import { joinDetails } from '../../utils/text';
 import { DividedList } from '../DividedList';
 import { FoodChain } from '../foods/FoodChain';
-import { FoodIcon } from '../foods/FoodIcon';
-import { Chevron } from '../ListRow';
-import { PlanItemRow } from './PlanItemRow';
+import { FoodRow } from './FoodRow';
 import { PlanSection } from './PlanSection';
 
 /** A card per food category. Each ring shows a target level. Without handlers it is read-only. */
@@ -25,19 +21,12 @@ export function FoodSections({ foods, getRecentLevel, getAnnotations, onFoodPres
   }
 
   function renderFood(food) {
-    const recentLevel = getRecentLevel?.(food.foodId) ?? null;
     return (
-      <PlanItemRow
+      <FoodRow
         key={food.foodId}
-        {...getAnnotations?.(food.foodId)}
-        leading={<FoodIcon category={food.category} level={food.targetLevel} />}
-        title={food.name}
-        subtitle={joinDetails(
-          formatTarget(food),
-          recentLevel !== null &&
-            t('plan.foods.recentBest', { level: t(`levels.inline.${recentLevel}`) }),
-        )}
-        trailing={onFoodPress && <Chevron />}
+        food={food}
+        recentLevel={getRecentLevel?.(food.foodId)}
+        annotations={getAnnotations?.(food.foodId)}
         onPress={onFoodPress && (() => onFoodPress(food))}
       />
     );

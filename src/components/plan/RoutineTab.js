@@ -7,8 +7,6 @@ import { Card } from '../Card';
 import { SectionHeader } from '../SectionHeader';
 import { TextField } from '../TextField';
 
-const VISIBLE_LINE_COUNT = 9;
-
 export function RoutineTab() {
   const { t } = useTranslation();
   const { editor } = usePlanDraft();
@@ -23,7 +21,6 @@ export function RoutineTab() {
       <SectionHeader {...STEP_KIND_STYLES.routine} title={t('plan.routine.title')} />
       <TextField
         multiline
-        rows={VISIBLE_LINE_COUNT}
         label={t('plan.routine.label')}
         placeholder={t('plan.routine.placeholder')}
         value={routineText}
