@@ -1,15 +1,13 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { getErrorCode } from '../api/errors';
 import { getPublishProblems } from '../api/plans';
 import { useDraftState, usePlanDraft } from '../context/PlanDraftContext';
 import { invalidateProfileLists, invalidateProfileQueries } from '../services/cache/invalidation';
 import { isEqualContent } from '../utils/plan/content';
 import { listProblems } from '../utils/plan/problems';
 
-/**
- * `problems` block the publish. They, and `error`, apply to the current content: a later edit or
- * merge clears the result of an earlier attempt.
- */
+/** `problems` block the publish. Those of a 422 apply until the rejected content changes. */
 export function usePublishDraft(onPublished) {
   const queryClient = useQueryClient();
   const { profile, editor } = usePlanDraft();
@@ -21,10 +19,8 @@ export function usePublishDraft(onPublished) {
       invalidateProfileLists(queryClient);
     },
   });
-  const error =
-    mutation.error && isEqualContent(mutation.variables, content) ? mutation.error : null;
-  const serverProblems = getPublishProblems(error);
-  const hasServerProblems = serverProblems.length > 0;
+  const isContentRejected = mutation.isError && isEqualContent(mutation.variables, content);
+  const serverProblems = isContentRejected ? getPublishProblems(mutation.error) : [];
 
   function publishDraft() {
     mutation.mutate(content, { onSuccess: (plan) => plan && onPublished(plan) });
@@ -33,8 +29,8 @@ export function usePublishDraft(onPublished) {
   return {
     publishDraft,
     isPublishing: mutation.isPending || Boolean(mutation.data),
-    problems: hasServerProblems ? serverProblems : listProblems(content),
-    error: hasServerProblems ? null : error,
+    problems: serverProblems.length > 0 ? serverProblems : listProblems(content),
+    error: getErrorCode(mutation.error) === 'plan_invalid' ? null : mutation.error,
   };
 }
 

@@ -10,7 +10,8 @@ import { ConfirmDialog } from '../ConfirmDialog';
 /** Saves before the editor closes, and asks when that save is slow or not possible. */
 export function UnsavedDraftDialog() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // The plan's own stack would handle a replayed GO_BACK by closing only its top screen.
+  const parentNavigation = useNavigation().getParent();
   const { editor } = usePlanDraft();
   const saveStatus = useDraftState(getSaveStatus);
   const [blockedAction, setBlockedAction] = useState(null);
@@ -25,13 +26,13 @@ export function UnsavedDraftDialog() {
 
   useEffect(() => {
     if (blockedAction && isSaved) {
-      navigation.dispatch(blockedAction);
+      parentNavigation.dispatch(blockedAction);
     }
-  }, [blockedAction, isSaved, navigation]);
+  }, [blockedAction, isSaved, parentNavigation]);
 
   function leaveEditor() {
     setBlockedAction(null);
-    navigation.dispatch(blockedAction);
+    parentNavigation.dispatch(blockedAction);
   }
 
   return (

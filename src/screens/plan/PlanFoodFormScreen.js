@@ -66,14 +66,21 @@ export function PlanFoodFormScreen({ navigation, route }) {
     setIsRemoved(true);
   }
 
+  function closeForm(addedFoodId) {
+    // The user can close the form while its request is in flight.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (isForStep) {
+      navigation.popTo('PlanStepForm', { addedFoodId }, { merge: true });
+    } else {
+      navigation.goBack();
+    }
+  }
+
   async function submitFood(values) {
     try {
-      const addedFoodId = await saveFood(food, values);
-      if (isForStep) {
-        navigation.popTo('PlanStepForm', { addedFoodId }, { merge: true });
-      } else {
-        navigation.goBack();
-      }
+      closeForm(await saveFood(food, values));
     } catch (error) {
       if (getErrorCode(error) === 'food_name_taken') {
         setError('name', { message: t('plan.foodForm.takenName') });

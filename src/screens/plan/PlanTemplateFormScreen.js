@@ -33,7 +33,9 @@ export function PlanTemplateFormScreen({ navigation }) {
       return;
     }
     showSnackbar(t('plan.templateForm.success'));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (

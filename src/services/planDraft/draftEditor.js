@@ -12,8 +12,8 @@ import { createDraftStore } from './draftStore';
 const AUTOSAVE_DELAY_MS = 800;
 
 /**
- * Edits `draft`, a response of GET /plans/draft, and saves each edit after a delay. Requests run one
- * at a time, because each needs the revision that the previous one returned. `onDraftSaved`
+ * Edits `draft`, a response of GET /plans/draft, and saves each edit after a delay. Requests run
+ * one at a time, because each needs the revision that the previous one returned. `onDraftSaved`
  * receives the server's draft after each successful write.
  */
 export function createDraftEditor({ client, draft, createSeriesId, onDraftSaved }) {
@@ -122,7 +122,7 @@ export function createDraftEditor({ client, draft, createSeriesId, onDraftSaved 
     });
   }
 
-  /** Also saves on reconnect, and before the background suspends timers. Returns the stop function. */
+  /** Also saves on reconnect and on entering the background. Returns the stop function. */
   function startAutosave() {
     isAutosaveEnabled = true;
     const unsubscribeFromNetwork = onlineManager.subscribe(saveDraft);
