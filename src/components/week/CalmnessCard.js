@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatAverage } from '../../utils/summaryTiles';
 import { getCalmnessTrend } from '../../utils/week';
@@ -9,6 +9,9 @@ import { SectionHeader } from '../SectionHeader';
 import { Tag } from '../Tag';
 import { ScoreChart } from './ScoreChart';
 
+/** The window width, at a font scale of 1, from which the tag fits beside the title. */
+const MIN_INLINE_TAG_WINDOW_WIDTH = 360;
+
 function PreviousAverageTag({ calmness }) {
   const { t } = useTranslation();
   const average = formatAverage(calmness.previousAverage);
@@ -17,16 +20,17 @@ function PreviousAverageTag({ calmness }) {
     return null;
   }
   if (getCalmnessTrend(calmness) === 'increase') {
-    return (
-      <Tag tone="success" label={t('week.calmness.increase', { average })} style={styles.tag} />
-    );
+    return <Tag tone="success" label={t('week.calmness.increase', { average })} />;
   }
-  return <Tag tone="neutral" label={t('week.calmness.previous', { average })} style={styles.tag} />;
+  return <Tag tone="neutral" label={t('week.calmness.previous', { average })} />;
 }
 
 /** The daily calmness of `week` beside the previous week's average. `children` follow the chart. */
 export function CalmnessCard({ week, title, children }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isTagInline = width / fontScale >= MIN_INLINE_TAG_WINDOW_WIDTH;
+  const tag = <PreviousAverageTag calmness={week.calmness} />;
 
   return (
     <Card>
@@ -34,8 +38,9 @@ export function CalmnessCard({ week, title, children }) {
         icon="spa"
         tone="secondary"
         title={title}
-        trailing={<PreviousAverageTag calmness={week.calmness} />}
+        trailing={isTagInline && <View>{tag}</View>}
       />
+      {!isTagInline && tag}
       {week.calmness.average === null ? (
         <AppText variant="secondary">{t('week.calmness.empty')}</AppText>
       ) : (
@@ -50,7 +55,3 @@ export function CalmnessCard({ week, title, children }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  tag: { alignSelf: 'center', maxWidth: '38%' },
-});

@@ -87,7 +87,7 @@ describe('Week', () => {
     await pressControl('tab', 'Week');
 
     expect(
-      await screen.findByText("1 entry on this phone isn't counted here yet."),
+      await screen.findByText("1 entry on this phone isn't counted yet."),
     ).toBeOnTheScreen();
   });
 });
