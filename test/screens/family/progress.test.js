@@ -86,9 +86,7 @@ describe('Week', () => {
 
     await pressControl('tab', 'Week');
 
-    expect(
-      await screen.findByText("1 entry on this phone isn't counted yet."),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText("1 entry on this phone isn't counted yet.")).toBeOnTheScreen();
   });
 });
 
