@@ -1,8 +1,8 @@
-import { devicePhotoPicker } from '../../src/services/photos/photoPicker';
+import { createPhotoPicker } from '../../src/services/photos/photoPicker';
 
 /** The picker opens a file dialog. Blocking the site's camera permission gives the denied state. */
 export const browserPhotoPicker = {
-  ...devicePhotoPicker,
+  ...createPhotoPicker(),
 
   async isPermissionDenied() {
     const permission = await navigator.permissions.query({ name: 'camera' });

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { PHOTO_REQUEST_PREFERENCE } from '../constants/preferenceNames';
@@ -6,6 +6,12 @@ import { useServices } from '../context/ServicesContext';
 import { useUserScope } from '../context/SessionContext';
 
 const PERMISSION_QUERY_KEY = ['isPhotoPermissionDenied'];
+const PICK_MUTATION_KEY = ['pickPhoto'];
+
+/** Whether a photo is being picked or converted. A form saved meanwhile would lack it. */
+export function useIsPickingPhoto() {
+  return useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
+}
 
 /**
  * `pickPhoto(source)` opens the 'camera' or the 'library', and calls `onPick` with the id of the
@@ -27,6 +33,7 @@ export function usePhotoPicker({ getPhotoRequest, onPick }) {
   });
 
   const mutation = useMutation({
+    mutationKey: PICK_MUTATION_KEY,
     async mutationFn(source) {
       try {
         await preferences.setPreference(PHOTO_REQUEST_PREFERENCE, getPhotoRequest());

@@ -9,7 +9,7 @@ import { createNetworkMonitor } from './network';
 import { devicePushService } from './notifications/pushService';
 import { createReminderScheduler } from './notifications/reminderScheduler';
 import { openPhotoFiles } from './photos/photoFiles';
-import { devicePhotoPicker } from './photos/photoPicker';
+import { createPhotoPicker } from './photos/photoPicker';
 import { deviceSecureStore } from './secureStore';
 import { createSharing } from './sharing';
 import { createSocket } from './socket';
@@ -27,7 +27,7 @@ export function createDeviceServices({ apiUrl }) {
     crypto: deviceCrypto,
     localAuthentication: deviceLocalAuthentication,
     appSwitcherProtection: deviceAppSwitcherProtection,
-    photoPicker: devicePhotoPicker,
+    photoPicker: createPhotoPicker(),
     openPhotoFiles,
     push: devicePushService,
     reminderScheduler: createReminderScheduler(),

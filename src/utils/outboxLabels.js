@@ -31,7 +31,11 @@ export function describeOutboxRecord({ recordType, record }) {
         lines: [t(`scores.${record.kind}.${record.score}`), record.note],
       };
     case 'message':
-      return { icon: 'chat-bubble', title: t('outbox.message'), lines: [record.body] };
+      return {
+        icon: 'chat-bubble',
+        title: t('outbox.message'),
+        lines: [record.body || t('photos.photo')],
+      };
     default:
       throw new Error(`unknown recordType "${recordType}"`);
   }

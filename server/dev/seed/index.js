@@ -11,7 +11,7 @@ import { PLAN_TEMPLATE } from './planTemplate.js';
 import { buildProfileRows } from './profileRows.js';
 import { buildProviders } from './providers.js';
 import { TEST_PASSWORD } from './testLogins.js';
-import { insertThread } from './threads.js';
+import { insertThreads } from './threads.js';
 
 /** The keys of `rowsByTable` are exports of the schema, in foreign key order. */
 async function insertRows(db, rowsByTable) {
@@ -38,10 +38,8 @@ export async function seedDemoData({ db, clock }) {
       ...buildPlanRows(patient, calendar),
       ...buildEntryRows(patient, calendar),
     });
-    if (patient.messages.length > 0) {
-      await insertThread(db, patient, calendar);
-    }
   }
+  await insertThreads(db, PATIENTS, calendar);
   await importProviders(db, buildProviders());
   await importResources({ db, clock });
 }

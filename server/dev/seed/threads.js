@@ -10,9 +10,9 @@ function listReaders(patient) {
   }));
 }
 
-export async function insertThread(db, patient, calendar) {
+function buildMessageRows(patient, calendar) {
   const readers = listReaders(patient);
-  const messageRows = patient.messages.map(([daysAgo, time, senderKey, body], index) => {
+  return patient.messages.map(([daysAgo, time, senderKey, body], index) => {
     const senderRole = getUserRole(senderKey);
     const sentAt = calendar.getInstant(daysAgo, time);
     const isRead = readers.some(({ role, readCount }) => role !== senderRole && readCount > index);
@@ -27,13 +27,25 @@ export async function insertThread(db, patient, calendar) {
       readAt: isRead ? sentAt : null,
     };
   });
+}
+
+function buildReadPositionRows(patient, insertedRows) {
+  const threadRows = insertedRows.filter(({ profileId }) => profileId === patient.id);
+  return listReaders(patient).map(({ userId, readCount }) => ({
+    userId,
+    profileId: patient.id,
+    lastReadSequence: threadRows[readCount - 1]?.sequence ?? 0,
+  }));
+}
+
+/** Inserts the messages of all `patients` in time order, because the inbox sorts by arrival. */
+export async function insertThreads(db, patients, calendar) {
+  const messageRows = patients
+    .flatMap((patient) => buildMessageRows(patient, calendar))
+    .sort((first, second) => first.sentAt - second.sentAt);
   const insertedRows = await db.insert(messages).values(messageRows).returning();
 
-  await db.insert(messageReadPositions).values(
-    readers.map(({ userId, readCount }) => ({
-      userId,
-      profileId: patient.id,
-      lastReadSequence: insertedRows[readCount - 1]?.sequence ?? 0,
-    })),
-  );
+  await db
+    .insert(messageReadPositions)
+    .values(patients.flatMap((patient) => buildReadPositionRows(patient, insertedRows)));
 }

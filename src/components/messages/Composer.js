@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MAX_MESSAGE_LENGTH } from '../../constants/limits';
@@ -64,6 +64,13 @@ export function Composer({ profileId, label, onSend }) {
               onRemove={() => setPhotoId(null)}
             />
           )}
+          {isPickingPhoto && !draft.photoId && (
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={colors.textMuted}
+              style={styles.photo}
+            />
+          )}
           <TextInput
             multiline
             aria-label={label}
@@ -105,7 +112,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  photo: { width: 120, height: 88, marginTop: 10, marginLeft: 10, borderRadius: radii.field },
+  photo: {
+    width: 120,
+    height: 88,
+    marginTop: 10,
+    marginLeft: 10,
+    borderRadius: radii.field,
+    backgroundColor: colors.neutralContainer,
+  },
   input: {
     minHeight: MIN_TOUCH_TARGET_SIZE,
     maxHeight: 112,

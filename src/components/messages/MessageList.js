@@ -43,6 +43,7 @@ export function MessageList({ ref, profile }) {
           hasSenderLabel={hasSenderLabel}
         />
       )}
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={isEmpty ? undefined : SCROLL_ANCHOR}

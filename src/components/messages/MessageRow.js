@@ -55,7 +55,12 @@ export const MessageRow = memo(function MessageRow({
 function MessageBubble({ message: { body, photoId }, isOwn }) {
   return (
     <View
-      style={[styles.bubble, isOwn ? styles.own : styles.received, photoId && styles.withPhoto]}
+      style={[
+        styles.bubble,
+        isOwn ? styles.own : styles.received,
+        photoId && styles.withPhoto,
+        body === '' && styles.photoOnly,
+      ]}
     >
       {photoId && <PhotoPreview photoId={photoId} style={styles.photo} />}
       {body !== '' && (
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   withPhoto: { width: 248 },
+  photoOnly: { backgroundColor: 'transparent' },
   photo: { height: 182, margin: PHOTO_INSET, borderRadius: radii.card - PHOTO_INSET },
   body: { paddingHorizontal: 14, paddingVertical: 10 },
   caption: { paddingHorizontal: 6 },

@@ -1,43 +1,46 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../constants/theme';
+import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { getReplyHoursLabel } from '../../utils/messageLabels';
 import { listThreadReaders } from '../../utils/threadReaders';
 import { Avatar } from '../Avatar';
 import { BottomSheet } from '../BottomSheet';
 import { DividedList } from '../DividedList';
+import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
 
 const MAX_AVATAR_COUNT = 2;
 
-/** The avatars of the thread's other side, which open the list of everyone who can read it. */
+/** Opens the list of a thread's readers. For a family, the button is the care team's avatars. */
 export function ThreadReaders({ profile }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const readers = listThreadReaders(profile);
-  const recipients = readers.filter(({ role }) => role !== user.role);
 
-  if (recipients.length === 0) {
-    return null;
+  function openSheet() {
+    setIsSheetVisible(true);
   }
+
   return (
     <>
-      <Touchable
-        aria-label={t('messages.readers.title')}
-        style={styles.avatars}
-        onPress={() => setIsSheetVisible(true)}
-      >
-        {recipients.slice(0, MAX_AVATAR_COUNT).map(({ id, name }) => (
-          <View key={id} style={styles.avatar}>
-            <Avatar name={name} />
-          </View>
-        ))}
-      </Touchable>
+      {user.role === 'clinician' ? (
+        <IconButton icon="group" label={t('messages.readers.title')} onPress={openSheet} />
+      ) : (
+        <Touchable
+          aria-label={t('messages.readers.title')}
+          style={styles.avatars}
+          onPress={openSheet}
+        >
+          {profile.clinicians.slice(0, MAX_AVATAR_COUNT).map(({ id, name }) => (
+            <Avatar key={id} name={name} size={MIN_TOUCH_TARGET_SIZE} />
+          ))}
+        </Touchable>
+      )}
       <BottomSheet
         isVisible={isSheetVisible}
         title={t('messages.readers.title')}
@@ -65,11 +68,5 @@ export function ThreadReaders({ profile }) {
 }
 
 const styles = StyleSheet.create({
-  avatars: { flexDirection: 'row', paddingLeft: spacing.sm },
-  avatar: {
-    marginLeft: -spacing.sm,
-    padding: 2,
-    borderRadius: radii.full,
-    backgroundColor: colors.surface,
-  },
+  avatars: { flexDirection: 'row', gap: spacing.xs },
 });

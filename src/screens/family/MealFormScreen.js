@@ -22,6 +22,7 @@ import { MEAL_TYPES } from '../../constants/meals';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useMealFoods } from '../../hooks/useMealFoods';
 import { useMealLogActions } from '../../hooks/useMealLogs';
+import { useIsPickingPhoto } from '../../hooks/usePhotoPicker';
 
 /**
  * Logs a meal on `route.params.date`, or edits and deletes `route.params.mealLog`.
@@ -37,6 +38,7 @@ export function MealFormScreen({ route }) {
     defaultValues: getMealFormValues(route.params),
   });
   const mealFoods = useMealFoods(form, profile.id);
+  const isPickingPhoto = useIsPickingPhoto();
   const { control, reset } = form;
 
   useEffect(() => {
@@ -85,6 +87,7 @@ export function MealFormScreen({ route }) {
           <SubmitButton
             control={control}
             label={mealLog ? t('common.saveChanges') : t('common.save')}
+            isDisabled={isPickingPhoto}
             onPress={handleSave}
           />
         </>

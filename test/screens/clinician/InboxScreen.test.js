@@ -1,19 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { setAppState } from '../../support/appState';
 import { createActiveProfile, createClinician } from '../../support/factories';
 import { pressButton, pressControl } from '../../support/interactions';
 import { createMessage } from '../../support/messageFactories';
 import { renderApp } from '../../support/renderApp';
 import { createTestServer } from '../../support/testServer';
 
-async function openInbox(profileFields) {
+async function openInbox({ services, ...profileFields } = {}) {
   const server = createTestServer();
   const user = createClinician(server);
   const profile = createActiveProfile(server, { clinicians: [user], ...profileFields });
   createMessage(server, { profile, sender: profile.members[0], body: 'She licked a pear!' });
-  const app = await renderApp({ server, user });
+  await renderApp({ server, user, services });
   await pressControl('tab', 'Messages, 1 unread');
-  return { server, profile, app };
+  return { server, profile };
 }
 
 it('clears the unread count of a thread that was opened', async () => {
@@ -33,4 +34,21 @@ it('has no composer in the thread of an archived profile', async () => {
 
   expect(await screen.findByText(/messages are read-only/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
+});
+
+it('leaves a message unread while the app lock covers its thread', async () => {
+  const authenticateUser = jest.fn().mockResolvedValueOnce(true).mockResolvedValue(false);
+  const localAuthentication = { hasPasscode: async () => true, authenticateUser };
+  const { server, profile } = await openInbox({ services: { localAuthentication } });
+  await pressButton(/^Maya/);
+  await screen.findByText('New messages');
+  const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 3_600_000);
+  await setAppState('background');
+  dateSpy.mockRestore();
+  await setAppState('active');
+
+  await act(async () => createMessage(server, { profile, sender: profile.members[0] }));
+
+  await screen.findByText('How did lunch go?', { includeHiddenElements: true });
+  expect(server.db.messages.at(-1).readAt).toBeNull();
 });

@@ -1,29 +1,49 @@
 import * as ImagePicker from 'expo-image-picker';
 
-import { devicePhotoPicker } from '../../../src/services/photos/photoPicker';
+import { createPhotoPicker } from '../../../src/services/photos/photoPicker';
 
 jest.mock('expo-image-picker');
 
 const PICKED_RESULT = { canceled: false, assets: [{ uri: 'file:///cache/photo.heic' }] };
+const PERMISSIONS = {
+  undetermined: { status: 'undetermined', canAskAgain: true },
+  granted: { status: 'granted', canAskAgain: true },
+  requestable: { status: 'denied', canAskAgain: true },
+  blocked: { status: 'denied', canAskAgain: false },
+};
+
+function mockPermissions({ camera, library }) {
+  ImagePicker.getCameraPermissionsAsync.mockResolvedValue(PERMISSIONS[camera]);
+  ImagePicker.getMediaLibraryPermissionsAsync.mockResolvedValue(PERMISSIONS[library]);
+}
 
 beforeEach(() => jest.clearAllMocks());
 
 it.each([
   ['undetermined', 'undetermined', false],
-  ['granted', 'undetermined', false],
-  ['denied', 'granted', true],
-  ['granted', 'denied', true],
+  ['requestable', 'granted', false],
+  ['blocked', 'granted', true],
+  ['granted', 'blocked', true],
 ])('reports camera %s and library %s as denied: %s', async (camera, library, isDenied) => {
-  ImagePicker.getCameraPermissionsAsync.mockResolvedValue({ status: camera });
-  ImagePicker.getMediaLibraryPermissionsAsync.mockResolvedValue({ status: library });
+  mockPermissions({ camera, library });
 
-  expect(await devicePhotoPicker.isPermissionDenied()).toBe(isDenied);
+  expect(await createPhotoPicker().isPermissionDenied()).toBe(isDenied);
+});
+
+it('reports a requestable permission as denied once its prompt is declined', async () => {
+  const photoPicker = createPhotoPicker();
+  mockPermissions({ camera: 'requestable', library: 'granted' });
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+
+  await photoPicker.pickPhoto('camera');
+
+  expect(await photoPicker.isPermissionDenied()).toBe(true);
 });
 
 it('opens the library without a permission request', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(PICKED_RESULT);
 
-  const uri = await devicePhotoPicker.pickPhoto('library');
+  const uri = await createPhotoPicker().pickPhoto('library');
 
   expect(uri).toBe('file:///cache/photo.heic');
   expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
@@ -36,7 +56,7 @@ it.each([
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
   ImagePicker.launchCameraAsync.mockResolvedValue(PICKED_RESULT);
 
-  expect(await devicePhotoPicker.pickPhoto('camera')).toBe(expectedUri);
+  expect(await createPhotoPicker().pickPhoto('camera')).toBe(expectedUri);
 });
 
 it.each([
@@ -46,5 +66,5 @@ it.each([
 ])('recovers the pending result %j as %s', async (result, expectedUri) => {
   ImagePicker.getPendingResultAsync.mockResolvedValue(result);
 
-  expect(await devicePhotoPicker.recoverPhoto()).toBe(expectedUri);
+  expect(await createPhotoPicker().recoverPhoto()).toBe(expectedUri);
 });
