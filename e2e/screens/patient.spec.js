@@ -84,6 +84,18 @@ test.describe('Patient form', () => {
     await captureScreen(page, 'patient-form-invalid');
   });
 
+  test('saving offline', async ({ page }) => {
+    await openPatient(page, 'Theo');
+    await selectPatientAction(page, 'Edit details');
+    await page.getByLabel('Safety note (optional)').fill('Allergic to sesame');
+    await page.context().setOffline(true);
+
+    await page.getByRole('button', { name: 'Save changes' }).click();
+
+    await expect(page.getByRole('alert')).toContainText('Check your connection');
+    await captureScreen(page, 'patient-form-offline');
+  });
+
   test('editing', async ({ page }) => {
     await openPatient(page, 'Milo');
 

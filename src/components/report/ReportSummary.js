@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { sortReportFoods } from '../../utils/visitReport/foods';
-import { buildReportTiles, formatPracticeCounts } from '../../utils/visitReport/labels';
+import { formatPracticeCounts } from '../../utils/visitReport/labels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DividedList } from '../DividedList';
 import { LevelRing } from '../LevelRing';
 import { ListRow } from '../ListRow';
 import { SectionHeader } from '../SectionHeader';
-import { SummaryTiles } from '../SummaryTiles';
 import { Tag } from '../Tag';
 import { WrapRow } from '../WrapRow';
 
@@ -34,7 +33,6 @@ export function ReportSummary({ report }) {
 
   return (
     <>
-      <SummaryTiles tiles={buildReportTiles(report)} />
       {report.newSafeFoods.length > 0 && (
         <Card>
           <SectionHeader icon="verified" tone="success" title={t('report.newSafeFoods')} />

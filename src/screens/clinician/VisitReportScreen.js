@@ -15,8 +15,10 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SummaryTiles } from '../../components/SummaryTiles';
 import { colors } from '../../constants/theme';
 import { useVisitReport } from '../../hooks/useVisitReport';
+import { buildReportTiles } from '../../utils/visitReport/labels';
 import { buildRange } from '../../utils/visitReport/range';
 
 const PRESET_DAY_COUNTS = [30, 90];
@@ -96,12 +98,13 @@ function VisitReport({ profile }) {
         {report ? (
           <>
             {reportQuery.isError && <Banner icon="cloud-off" message={t('report.staleNotice')} />}
-            <ReportSummary report={report} />
+            <SummaryTiles tiles={buildReportTiles(report)} />
             <NotesOption
               noteCount={report.notes.length}
               isSelected={hasNotes}
               onChange={setHasNotes}
             />
+            <ReportSummary report={report} />
             <IconText icon="info-outline">{t('report.sourceNotice')}</IconText>
           </>
         ) : (

@@ -75,7 +75,39 @@ describe('CaseloadScreen', () => {
   });
 });
 
+describe('PatientScreen', () => {
+  it('keeps the records of a profile that lost its last member', async () => {
+    await renderCaseload([{ status: 'invited' }]);
+
+    await pressControl('radio', 'Invited');
+    await pressButton(/^Maya, Child/);
+
+    expect(await screen.findByText('No one is connected. Share an invite code.')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Logs' })).toBeOnTheScreen();
+  });
+
+  it('returns to a caseload without the patient after a 403', async () => {
+    const { profile } = await renderCaseload();
+    await screen.findByText('1 active patient');
+    profile.clinicianIds = [];
+    await pressButton(/^Maya, Child/);
+
+    await pressButton('Back to caseload');
+
+    expect(await screen.findByText('No active patients yet')).toBeOnTheScreen();
+  });
+});
+
 describe('PatientFormScreen', () => {
+  it('returns from a new patient to the Invited list', async () => {
+    await renderCaseload([]);
+    await submitNewPatient('Noor');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('1 invited patient')).toBeOnTheScreen();
+  });
+
   it('names each missing field and sends nothing', async () => {
     const { server } = await renderCaseload([]);
 
@@ -144,6 +176,15 @@ describe('InviteScreen', () => {
     const [message] = services.sharing.shareMessage.mock.lastCall;
     expect(message).toContain('TEST-CDEA');
     expect(message).not.toContain('Maya');
+  });
+
+  it('keeps the first code open when a second is created', async () => {
+    await renderOpenInvite();
+
+    await pressButton('Code for another caregiver');
+
+    expect(await screen.findByText('TEST-CDEB')).toBeOnTheScreen();
+    expect(screen.getByText('TEST-CDEA')).toBeOnTheScreen();
   });
 
   it('moves a revoked code to the history', async () => {
