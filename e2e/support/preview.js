@@ -4,6 +4,13 @@ const EXPORT_DIRECTORY = path.resolve(import.meta.dirname, '../../dev/dist');
 const EXPORT_PATH_PATTERN = /^\/($|_expo\/|assets\/)/;
 const SAFE_AREA_INSETS = { top: 47, bottom: 20 };
 
+/** Grants `permissions` to the preview at `origin`. Chromium denies every other permission. */
+export async function setPermissions(context, origin, permissions) {
+  await context.clearPermissions();
+  // Chromium treats a page served from disk as public, so its socket to `origin` needs permission.
+  await context.grantPermissions(['local-network-access', ...permissions], { origin });
+}
+
 /**
  * Opens the exported preview in a new page of `context`, on the clock of `server`. Its files are
  * served from disk, so a reload works offline, as a cold start does on a phone.
@@ -18,8 +25,7 @@ export async function openPreview(context, server) {
       return route.fulfill({ path: path.join(EXPORT_DIRECTORY, fileName) });
     },
   );
-  // Chromium treats a page served from disk as public, so its socket to `server` needs permission.
-  await context.grantPermissions(['local-network-access'], { origin: server.url });
+  await setPermissions(context, server.url, ['camera']);
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
