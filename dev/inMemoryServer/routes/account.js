@@ -5,7 +5,10 @@ function getMe({ db, user }) {
   const profiles = db.profiles
     .filter((profile) => isMember(user, profile))
     .map((profile) => toVisibleProfile(user, profile));
-  return { status: 200, body: { user, profiles } };
+  const careTeamProfileIds = db.profiles
+    .filter(({ clinicianIds }) => clinicianIds.includes(user.id))
+    .map(({ id }) => id);
+  return { status: 200, body: { user, profiles, careTeamProfileIds } };
 }
 
 function updateMe({ db, user, body }) {

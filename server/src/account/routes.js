@@ -8,7 +8,7 @@ import { consumeSignInCode } from '../auth/signInCodes.js';
 import { ApiError } from '../common/apiError.js';
 import { hasChanges } from '../common/changes.js';
 import { describeErrors, describeJsonBody, describeJsonResponse } from '../common/openApi.js';
-import { listMemberProfiles } from '../profiles/queries.js';
+import { listCareTeamProfileIds, listMemberProfiles } from '../profiles/queries.js';
 import { deleteUser, getUser, replacePassword, updateUser } from './queries.js';
 import { accountSchema, accountUpdateSchema, passwordUpdateSchema } from './schemas.js';
 
@@ -79,11 +79,12 @@ export function createAccountRoutes({ db, clock, realtime, trustedProxyCount }) 
   const passwordLimit = createRateLimit({ db, trustedProxyCount }, 'currentPassword');
 
   async function getAccount(caller) {
-    const [user, profiles] = await Promise.all([
+    const [user, profiles, careTeamProfileIds] = await Promise.all([
       getUser(db, caller.id),
       listMemberProfiles(db, caller),
+      caller.role === 'clinician' ? listCareTeamProfileIds(db, caller.id) : [],
     ]);
-    return { user, profiles };
+    return { user, profiles, careTeamProfileIds };
   }
 
   async function requireCurrentPassword(context, password) {

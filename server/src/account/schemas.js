@@ -19,7 +19,11 @@ export const userSchema = z
   .openapi('User');
 
 export const accountSchema = z
-  .object({ user: userSchema, profiles: z.array(profileSchema) })
+  .object({
+    user: userSchema,
+    profiles: z.array(profileSchema),
+    careTeamProfileIds: z.array(idSchema).describe("A clinician's profiles, of every status"),
+  })
   .openapi('Account');
 
 export const accountUpdateSchema = z

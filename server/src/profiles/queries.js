@@ -74,3 +74,11 @@ export async function listMemberProfiles(db, user) {
     .orderBy(profileMembers.sequence);
   return rows.map((profile) => serializeProfile(profile, user));
 }
+
+export async function listCareTeamProfileIds(db, userId) {
+  const rows = await db
+    .select({ profileId: profileClinicians.profileId })
+    .from(profileClinicians)
+    .where(eq(profileClinicians.userId, userId));
+  return rows.map((row) => row.profileId);
+}

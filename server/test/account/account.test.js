@@ -44,6 +44,15 @@ describe('GET /me', () => {
     expect(response.body.profiles).toMatchObject([expected]);
   });
 
+  it("lists the ids of only the clinician's own profiles, including archived ones", async () => {
+    const { profile, clinician } = await createActiveProfile(server, { status: 'archived' });
+    await createActiveProfile(server);
+
+    const response = await clinician.get('/me');
+
+    expect(response.body.careTeamProfileIds).toEqual([profile.id]);
+  });
+
   it("returns a clinician's clinic and no profiles", async () => {
     const { profile, clinician } = await createActiveProfile(server);
 

@@ -5,8 +5,15 @@ import { invalidateProfileLists } from './invalidation';
 import { listProfilesByStatus } from './meQuery';
 import { getProfileQueryKey, getQueryProfileId, ME_QUERY_KEY } from './queryKeys';
 
+function listAccessibleProfileIds(me) {
+  if (me.user.role === 'clinician') {
+    return me.careTeamProfileIds;
+  }
+  return listProfilesByStatus(me, 'active').map((profile) => profile.id);
+}
+
 /**
- * Removes the cached data of a profile that answers 403 or is no longer active in a family's /me.
+ * Removes the cached data of a profile that answers 403 or that /me no longer lists as accessible.
  * Returns the unsubscribe function.
  */
 export function subscribeToProfileEviction({ queryClient, acknowledgedWrites }) {
@@ -24,15 +31,18 @@ export function subscribeToProfileEviction({ queryClient, acknowledgedWrites }) 
   }
 
   function evictUnlistedProfiles(me) {
-    const activeIds = listProfilesByStatus(me, 'active').map((profile) => profile.id);
+    const accessibleIds = listAccessibleProfileIds(me);
+    // A clinician's open screen stays mounted, and needs its query to receive the 403.
+    const type = me.user.role === 'clinician' ? 'inactive' : 'all';
     const cachedIds = new Set([
       ...queryCache.getAll().map(({ queryKey }) => getQueryProfileId(queryKey)),
       ...acknowledgedWrites.getWrites().map(({ record }) => record.profileId),
     ]);
     for (const profileId of cachedIds) {
-      if (profileId && !activeIds.includes(profileId)) {
+      if (profileId && !accessibleIds.includes(profileId)) {
         queryClient.removeQueries({
           queryKey: getProfileQueryKey(profileId),
+          type,
           predicate: (query) => query.state.data !== undefined,
         });
         acknowledgedWrites.removeProfileWrites(profileId);
@@ -46,8 +56,7 @@ export function subscribeToProfileEviction({ queryClient, acknowledgedWrites }) 
       evictForbiddenProfile(profileId, action.error);
     }
     const isMeQuery = matchQuery({ queryKey: ME_QUERY_KEY, exact: true }, query);
-    // A clinician's /me lists no profiles.
-    if (action?.type === 'success' && isMeQuery && action.data.user.role === 'family') {
+    if (action?.type === 'success' && isMeQuery) {
       evictUnlistedProfiles(action.data);
     }
   });

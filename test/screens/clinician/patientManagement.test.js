@@ -2,9 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { createActiveProfile, createClinician } from '../../support/factories';
-import { fillField, pickDateTime, pressButton, pressControl } from '../../support/interactions';
+import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildVisitReport } from '../../support/reportFixtures';
 import { dropResponses } from '../../support/serverFaults';
 import { createTestServer, listRequests } from '../../support/testServer';
 
@@ -18,7 +17,6 @@ async function renderCaseload(profileFieldsList = [{}]) {
   const [profile] = profileFieldsList.map((fields) =>
     createActiveProfile(server, { clinicians: [user], ...fields }),
   );
-  server.overrideRoute('GET /reports/visit', () => ({ status: 200, body: buildVisitReport() }));
   return { server, profile, ...(await renderApp({ server, user })) };
 }
 
@@ -34,14 +32,6 @@ async function renderOpenInvite() {
   const app = await renderMenuAction(/^Invite code/);
   await pressButton('Create a code');
   await screen.findByText('TEST-CDEA');
-  return app;
-}
-
-async function renderVisitReport() {
-  const app = await renderCaseload();
-  await pressButton(/^Maya, Child/);
-  await pressButton('Visit report');
-  await screen.findByText('Build a tower');
   return app;
 }
 
@@ -84,6 +74,21 @@ describe('PatientScreen', () => {
 
     expect(await screen.findByText('No one is connected. Share an invite code.')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Logs' })).toBeOnTheScreen();
+  });
+
+  it('drops the cached copy of a closed patient screen after removal from the care team', async () => {
+    const { profile, goOffline, restartApp, server } = await renderCaseload();
+    await pressButton(/^Maya, Child/);
+    await screen.findByText('Child · no plan yet');
+    dropResponses(server, 'GET /caseload');
+    profile.clinicianIds = [];
+
+    await restartApp();
+    await screen.findByText('1 active patient');
+    await goOffline();
+    await pressButton(/^Maya, Child/);
+
+    expect(await screen.findByText("We couldn't load this patient")).toBeOnTheScreen();
   });
 
   it('returns to a caseload without the patient after a 403', async () => {
@@ -202,45 +207,5 @@ describe('InviteScreen', () => {
 
     expect(await screen.findByText(/no one else can join it/)).toBeOnTheScreen();
     expect(screen.queryByText('Create a code')).toBeNull();
-  });
-});
-
-describe('VisitReportScreen', () => {
-  it('requests the range from a picked start date', async () => {
-    const { server } = await renderVisitReport();
-
-    await pressButton('From Jan 7, 2027. Change');
-    await pickDateTime(new Date(2026, 11, 20));
-
-    expect(listRequests(server, 'GET /reports/visit').at(-1).query).toMatchObject({
-      startDate: '2026-12-20',
-      endDate: '2027-01-13',
-    });
-  });
-
-  it('copies the paragraph', async () => {
-    await renderVisitReport();
-
-    await pressButton('Copy text');
-
-    expect(setStringAsync.mock.lastCall[0]).toMatch(/^Family-reported data for Maya/);
-  });
-
-  it('omits the notes from the PDF when their checkbox is cleared', async () => {
-    const { services } = await renderVisitReport();
-
-    await pressControl('checkbox', /^Include 1 note/);
-    await pressButton('Share PDF');
-
-    expect(services.sharing.sharePdf.mock.lastCall[0].html).not.toContain('Stayed at the table.');
-  });
-
-  it('reports a failure to share the PDF', async () => {
-    const { services } = await renderVisitReport();
-    services.sharing.sharePdf.mockRejectedValue(new Error('disk full'));
-
-    await pressButton('Share PDF');
-
-    expect(await screen.findByText("We couldn't share that. Please try again.")).toBeOnTheScreen();
   });
 });

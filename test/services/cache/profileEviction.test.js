@@ -53,7 +53,7 @@ it.each([
   expect(result.current.today.data).toBeUndefined();
 });
 
-it("keeps a clinician's cached patients, which /me never lists", async () => {
+it("keeps a clinician's cached copy of a profile in careTeamProfileIds", async () => {
   const { server, user, profile } = createClinicianFixture();
   const { result, restartApp } = await renderTodayData({ server, user, profile });
   delayResponses(server, 'GET /today');
