@@ -34,6 +34,8 @@ export function usePhotoPicker({ getPhotoRequest, onPick }) {
 
   const mutation = useMutation({
     mutationKey: PICK_MUTATION_KEY,
+    // A pick may never settle when Android destroys the activity, and a gcTime of 0 would poll it.
+    gcTime: Infinity,
     async mutationFn(source) {
       try {
         await preferences.setPreference(PHOTO_REQUEST_PREFERENCE, getPhotoRequest());
