@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { signInCodeSchema } from '../auth/signInCodes.js';
+import { optionalSignInCodeSchema } from '../auth/signInCodes.js';
 import { clinicSchema } from '../clinics/schemas.js';
 import { idSchema, optionalNameSchema } from '../common/fields.js';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../common/limits.js';
@@ -30,12 +30,12 @@ export const accountUpdateSchema = z
   .object({ name: optionalNameSchema, title: optionalNameSchema })
   .openapi('AccountUpdate');
 
-export const enteredPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+export const optionalPasswordSchema = z.string().max(MAX_PASSWORD_LENGTH).nullish();
 
 export const passwordUpdateSchema = z
   .object({
     password: z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
-    currentPassword: enteredPasswordSchema.nullish(),
-    code: signInCodeSchema.nullish().describe('From POST /auth/request; counts as a new sign-in'),
+    currentPassword: optionalPasswordSchema,
+    code: optionalSignInCodeSchema.describe('From POST /auth/request; counts as a new sign-in'),
   })
   .openapi('PasswordUpdate');

@@ -1,15 +1,15 @@
 import { z } from '@hono/zod-openapi';
-import { enteredPasswordSchema, userSchema } from '../account/schemas.js';
+import { optionalPasswordSchema, userSchema } from '../account/schemas.js';
 import { emailSchema, optionalNameSchema } from '../common/fields.js';
-import { signInCodeSchema } from './signInCodes.js';
+import { optionalSignInCodeSchema } from './signInCodes.js';
 
 export const signInRequestSchema = z.object({ email: emailSchema }).openapi('SignInRequest');
 
 export const credentialsSchema = z
   .object({
     email: emailSchema,
-    code: signInCodeSchema.nullish(),
-    password: enteredPasswordSchema.nullish(),
+    code: optionalSignInCodeSchema,
+    password: optionalPasswordSchema,
     deviceName: optionalNameSchema,
   })
   .refine(

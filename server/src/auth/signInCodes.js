@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { enteredCodeSchema } from '../common/fields.js';
+import { enteredCodeSchema, ignoreEmptyString } from '../common/fields.js';
 import { signInCodes } from '../db/schema/index.js';
 import { hashSecret, verifySecret } from './secrets.js';
 
-export const SIGN_IN_CODE_LENGTH = 8;
+const SIGN_IN_CODE_LENGTH = 8;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -13,6 +13,8 @@ export const signInCodeSchema = enteredCodeSchema.refine(
   (code) => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code),
   `must have ${SIGN_IN_CODE_LENGTH} digits`,
 );
+
+export const optionalSignInCodeSchema = ignoreEmptyString(signInCodeSchema.nullish());
 
 /** Returns a new code for `email`, which replaces any earlier one. */
 export async function issueSignInCode(db, { email, now }) {

@@ -50,12 +50,21 @@ export function createOptionalTextSchema(maxLength) {
     .optional();
 }
 
+/** For an optional `schema`: a blank form field or query parameter counts as absent. */
+export function ignoreEmptyString(schema) {
+  return z.preprocess((value) => (value === '' ? undefined : value), schema);
+}
+
 /** Lowercased, so that it compares equal to the ids that PostgreSQL returns. */
 export const idSchema = z.uuid().toLowerCase();
+export const optionalIdSchema = ignoreEmptyString(idSchema.nullish());
+
 export const idParamsSchema = z.object({ id: idSchema });
 export const profileQuerySchema = z.object({ profileId: idSchema });
 
 export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
+export const optionalDateSchema = ignoreEmptyString(dateSchema.optional());
+
 export const timestampSchema = z.iso
   .datetime()
   .max(MAX_TIMESTAMP_LENGTH)

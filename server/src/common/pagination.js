@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { idSchema, timestampSchema } from './fields.js';
+import { idSchema, ignoreEmptyString, timestampSchema } from './fields.js';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from './limits.js';
 
 function encodeCursor(sortKey) {
@@ -21,8 +21,10 @@ export function createPageQuerySchema(sortKeySchema) {
   }
 
   return z.object({
-    cursor: z.string().transform(decodeCursor).optional(),
-    limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+    cursor: ignoreEmptyString(z.string().transform(decodeCursor).optional()),
+    limit: ignoreEmptyString(
+      z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+    ),
   });
 }
 

@@ -62,7 +62,7 @@ export function createDiaryRoutes({ db, clock, realtime, requireProfileAccess })
     requireDateNotInFuture(date, clock);
 
     const kind = getDiaryKind(profile);
-    const content = { kind, score, tags, note, recordedAt: new Date(recordedAt) };
+    const content = { kind, score, tags: tags ?? [], note, recordedAt: new Date(recordedAt) };
     const isCreated = await queries.insertEntry({
       ...content,
       id,

@@ -20,7 +20,8 @@ export const diaryEntryRequestSchema = entryRequestSchema
     tags: z
       .array(createTextSchema(MAX_TAG_LENGTH))
       .max(MAX_TAGS_PER_ENTRY)
-      .overwrite((tags) => [...new Set(tags)]),
+      .overwrite((tags) => [...new Set(tags)])
+      .nullish(),
   })
   .openapi('DiaryEntryRequest');
 

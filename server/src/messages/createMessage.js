@@ -11,7 +11,7 @@ import { findMessage, insertMessage, updateOlderMessage } from './queries.js';
  */
 export async function createMessage(dependencies, user, input) {
   const { db, clock, realtime, pushSender, requireProfileAccess } = dependencies;
-  const { id, profileId, body, photoId = null } = input;
+  const { id, profileId, photoId = null } = input;
 
   await requireProfileAccess({ user, profileId, action: 'createMessage', isWrite: true });
   if (photoId) {
@@ -24,7 +24,7 @@ export async function createMessage(dependencies, user, input) {
     profileId,
     senderId: user.id,
     senderRole: user.role,
-    body,
+    body: input.body ?? '',
     photoId,
     recordedAt: new Date(input.recordedAt),
     sentAt: now,

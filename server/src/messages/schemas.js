@@ -1,5 +1,11 @@
 import { z } from '@hono/zod-openapi';
-import { createTextSchema, idSchema, recordedAtSchema, timestampSchema } from '../common/fields.js';
+import {
+  createOptionalTextSchema,
+  idSchema,
+  optionalIdSchema,
+  recordedAtSchema,
+  timestampSchema,
+} from '../common/fields.js';
 import { MAX_MESSAGE_LENGTH } from '../common/limits.js';
 import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
 import { profileStatusEnum, roleEnum } from '../db/schema/index.js';
@@ -10,8 +16,8 @@ export const messageInputSchema = z
   .object({
     id: idSchema,
     profileId: idSchema,
-    body: createTextSchema(MAX_MESSAGE_LENGTH, { minLength: 0 }),
-    photoId: idSchema.nullish(),
+    body: createOptionalTextSchema(MAX_MESSAGE_LENGTH),
+    photoId: optionalIdSchema,
     recordedAt: recordedAtSchema,
   })
   .refine(({ body, photoId }) => Boolean(body || photoId), {

@@ -6,6 +6,7 @@ import {
   idSchema,
   levelSchema,
   noteSchema,
+  optionalIdSchema,
   timestampSchema,
 } from '../common/fields.js';
 import {
@@ -50,12 +51,12 @@ const draftFoodSchema = z.object({
   foodId: idSchema,
   category: foodCategorySchema,
   targetLevel: levelSchema,
-  chainFromFoodId: idSchema.nullish(),
+  chainFromFoodId: optionalIdSchema,
 });
 
 const draftStepSchema = stepContentRequestSchema.extend({
   seriesId: idSchema,
-  foodId: idSchema.nullish(),
+  foodId: optionalIdSchema,
 });
 
 export const saveDraftRequestSchema = z

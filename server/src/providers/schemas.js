@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { createTextSchema, idSchema, nameSchema } from '../common/fields.js';
+import { createTextSchema, idSchema, ignoreEmptyString, nameSchema } from '../common/fields.js';
 import { MAX_NAME_LENGTH } from '../common/limits.js';
 import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
 
@@ -31,8 +31,10 @@ export const providerPageQuerySchema = createPageQuerySchema(
   search: filterSchema.describe('Words that the name must contain, ignoring case and accents'),
   specialty: filterSchema,
   region: filterSchema,
-  telehealth: z
-    .enum(['true', 'false'])
-    .transform((text) => text === 'true')
-    .optional(),
+  telehealth: ignoreEmptyString(
+    z
+      .enum(['true', 'false'])
+      .transform((text) => text === 'true')
+      .optional(),
+  ),
 });

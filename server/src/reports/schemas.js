@@ -1,5 +1,11 @@
 import { z } from '@hono/zod-openapi';
-import { dateSchema, idSchema, levelSchema, profileQuerySchema } from '../common/fields.js';
+import {
+  dateSchema,
+  idSchema,
+  levelSchema,
+  optionalDateSchema,
+  profileQuerySchema,
+} from '../common/fields.js';
 import { MAX_REPORT_DAYS } from '../common/limits.js';
 import { ageBandEnum, mealTypeEnum } from '../db/schema/index.js';
 import {
@@ -15,12 +21,10 @@ import {
 export const MAX_REPORT_NOTES = 500;
 
 export const visitReportQuerySchema = profileQuerySchema.extend({
-  startDate: dateSchema
-    .optional()
-    .describe(
-      `Defaults to the last publish on or before endDate, else to activatedDate, within ${MAX_REPORT_DAYS} days`,
-    ),
-  endDate: dateSchema.optional().describe("Defaults to today in the profile's time zone"),
+  startDate: optionalDateSchema.describe(
+    `Defaults to the last publish on or before endDate, else to activatedDate, within ${MAX_REPORT_DAYS} days`,
+  ),
+  endDate: optionalDateSchema.describe("Defaults to today in the profile's time zone"),
 });
 
 const practiceCountsShape = {

@@ -1,14 +1,18 @@
 import { z } from '@hono/zod-openapi';
-import { dateSchema, idSchema, levelSchema, profileQuerySchema } from '../common/fields.js';
+import {
+  dateSchema,
+  idSchema,
+  levelSchema,
+  optionalDateSchema,
+  profileQuerySchema,
+} from '../common/fields.js';
 import { completionSchema } from '../completions/schemas.js';
 import { diaryEntrySchema } from '../diary/schemas.js';
 import { mealLogSchema, mealTypeSchema } from '../mealLogs/schemas.js';
 import { planSchema } from '../plans/schemas.js';
 
 export const todayQuerySchema = profileQuerySchema.extend({
-  date: dateSchema
-    .optional()
-    .openapi({ description: "Defaults to today in the profile's time zone" }),
+  date: optionalDateSchema.describe("Defaults to today in the profile's time zone"),
 });
 
 const suggestedFoodsSchema = z.array(z.object({ foodId: idSchema, name: z.string() }));

@@ -1,5 +1,10 @@
 import { z } from '@hono/zod-openapi';
-import { dateSchema, levelSchema, profileQuerySchema } from '../common/fields.js';
+import {
+  dateSchema,
+  levelSchema,
+  optionalDateSchema,
+  profileQuerySchema,
+} from '../common/fields.js';
 import {
   averageSchema,
   categorizedFoodSchema,
@@ -11,7 +16,7 @@ import {
 } from '../progress/schemas.js';
 
 export const weekQuerySchema = profileQuerySchema.extend({
-  endDate: dateSchema.optional().describe("Defaults to today in the profile's time zone"),
+  endDate: optionalDateSchema.describe("Defaults to today in the profile's time zone"),
 });
 
 const dailySummarySchema = z
