@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { CSV_EXPORT_OPTIONS } from '../common/csv.js';
 import { getLocalDate } from '../common/dates.js';
@@ -8,6 +9,7 @@ import {
   listOwnMessages,
 } from './exportQueries.js';
 
+const CSV_BATCH_ROWS = 500;
 const COLUMN_HEADERS = {
   type: 'Type',
   profileName: 'Profile',
@@ -20,7 +22,7 @@ const COLUMN_HEADERS = {
   calmness: 'Calmness (5 is calmest)',
   caregiverStress: 'Stress (5 is most stressed)',
   selfMood: 'Mood (5 is best)',
-  tags: 'Tags',
+  tagList: 'Tags',
   text: 'Text',
   photo: 'Photo',
   recordedAt: 'Written at (UTC)',
@@ -49,26 +51,38 @@ export async function listExportRows(db, { profile, userId }) {
   const diaryEntries = await listOwnDiaryEntries(db, author);
   const messages = await listOwnMessages(db, author);
 
-  const rows = [
-    ...mealFoods.map((row) => ({ ...row, type: 'Meal', title: MEAL_LABELS[row.mealType] })),
-    ...completions.map((row) => ({ ...row, type: 'Step', status: STATE_LABELS[row.state] })),
-    ...diaryEntries.map((row) => ({ ...row, type: 'Diary', [row.kind]: row.score })),
-    ...messages.map((row) => ({
+  // The spreads come last: on Node.js 20, a property after a spread makes each copy much slower.
+  function buildRow(row, typeFields) {
+    return {
+      profileName: profile.displayName,
+      levelLabel: LEVEL_LABELS[row.level],
+      tagList: row.tags?.join(', '),
+      photo: row.photoId && 'Yes',
+      ...typeFields,
       ...row,
-      type: 'Message',
-      date: getLocalDate(row.recordedAt, profile.timeZone),
-    })),
+    };
+  }
+
+  const rows = [
+    ...mealFoods.map((row) => buildRow(row, { type: 'Meal', title: MEAL_LABELS[row.mealType] })),
+    ...completions.map((row) => buildRow(row, { type: 'Step', status: STATE_LABELS[row.state] })),
+    ...diaryEntries.map((row) => buildRow(row, { type: 'Diary', [row.kind]: row.score })),
+    ...messages.map((row) =>
+      buildRow(row, { type: 'Message', date: getLocalDate(row.recordedAt, profile.timeZone) }),
+    ),
   ];
-  return rows.sort(compareChronologically).map((row) => ({
-    ...row,
-    profileName: profile.displayName,
-    levelLabel: LEVEL_LABELS[row.level],
-    tags: row.tags?.join(', '),
-    photo: row.photoId && 'Yes',
-  }));
+  return rows.sort(compareChronologically);
 }
 
-export function formatExportCsv(user, rows) {
+/** Formats in batches, so that years of entries do not block the process's other requests. */
+export async function formatExportCsv(user, rows) {
+  const options = { ...CSV_EXPORT_OPTIONS, columns: COLUMN_HEADERS };
   const accountRow = { type: 'Account', title: user.name, text: user.email, id: user.id };
-  return stringify([accountRow, ...rows], { ...CSV_EXPORT_OPTIONS, columns: COLUMN_HEADERS });
+  const chunks = [stringify([accountRow], options)];
+  for (let startIndex = 0; startIndex < rows.length; startIndex += CSV_BATCH_ROWS) {
+    await yieldToEventLoop();
+    const batch = rows.slice(startIndex, startIndex + CSV_BATCH_ROWS);
+    chunks.push(stringify(batch, { ...options, header: false, bom: false }));
+  }
+  return chunks.join('');
 }

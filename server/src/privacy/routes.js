@@ -56,7 +56,7 @@ export function createPrivacyRoutes({ db, clock, requireProfileAccess }) {
       const profile = await requireProfileAccess({ user, profileId, action: 'exportAccountData' });
       rowsByProfile.push(await listExportRows(db, { profile, userId: user.id }));
     }
-    return context.body(formatExportCsv(user, rowsByProfile.flat()), 200, {
+    return context.body(await formatExportCsv(user, rowsByProfile.flat()), 200, {
       'Content-Type': 'text/csv; charset=utf-8',
       'Content-Disposition': 'attachment; filename="sideplate-export.csv"',
     });
