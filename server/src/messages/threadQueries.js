@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, isNotNull, max, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNotNull, or, sql } from 'drizzle-orm';
 import { buildPage } from '../common/pagination.js';
 import {
   messageReadPositions,
@@ -71,12 +71,19 @@ export async function countUnreadMessages(db, user) {
 
 function listLastMessages(db, { user, cursor, limit }) {
   const threads = selectThreads(db, user);
-  const isInThread = eq(messages.profileId, threads.profileId);
   const latest = db
-    .select({ sequence: sql`coalesce(${max(messages.sequence)}, 0)`.as('last_sequence') })
+    .select({ id: messages.id, sequence: messages.sequence })
     .from(messages)
-    .where(and(isInThread, gt(messages.sequence, threads.visibleAfterSequence)))
+    .where(
+      and(
+        eq(messages.profileId, threads.profileId),
+        gt(messages.sequence, threads.visibleAfterSequence),
+      ),
+    )
+    .orderBy(desc(messages.sequence))
+    .limit(1)
     .as('latest');
+  const lastSequence = sql`coalesce(${latest.sequence}, 0)`;
 
   return db
     .select({
@@ -86,17 +93,17 @@ function listLastMessages(db, { user, cursor, limit }) {
       lastMessage: messageColumns,
     })
     .from(threads)
-    .crossJoinLateral(latest)
-    .leftJoin(messages, and(isInThread, eq(messages.sequence, latest.sequence)))
+    .leftJoinLateral(latest, sql`true`)
+    .leftJoin(messages, eq(messages.id, latest.id))
     .leftJoin(users, eq(users.id, messages.senderId))
     .where(
       and(
         or(eq(threads.profileStatus, 'active'), isNotNull(messages.id)),
         cursor &&
-          sql`(${latest.sequence}, ${threads.profileId}) < (${cursor.lastSequence}, ${cursor.profileId})`,
+          sql`(${lastSequence}, ${threads.profileId}) < (${cursor.lastSequence}, ${cursor.profileId})`,
       ),
     )
-    .orderBy(desc(latest.sequence), desc(threads.profileId))
+    .orderBy(desc(lastSequence), desc(threads.profileId))
     .limit(limit + 1);
 }
 
