@@ -116,7 +116,7 @@ CREATE TABLE "meal_foods" (
 	"is_deleted" boolean DEFAULT false NOT NULL,
 	"level" smallint NOT NULL,
 	"sort_order" smallint NOT NULL,
-	CONSTRAINT "meal_foods_meal_log_id_food_id_pk" PRIMARY KEY("meal_log_id","food_id"),
+	CONSTRAINT "meal_foods_created_at_meal_log_id_food_id_pk" PRIMARY KEY("created_at","meal_log_id","food_id"),
 	CONSTRAINT "meal_foods_level_range" CHECK ("meal_foods"."level" between 0 and 5)
 );
 --> statement-breakpoint
@@ -367,7 +367,7 @@ CREATE INDEX "audit_events_viewer_index" ON "audit_events" USING btree ("profile
 CREATE INDEX "audit_events_user_index" ON "audit_events" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "completions_member_series_date_unique" ON "completions" USING btree ("profile_id","date","series_id","created_by") WHERE "completions"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "completions_series_index" ON "completions" USING btree ("profile_id","series_id","date") WHERE "completions"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "completions_food_index" ON "completions" USING btree ("practice_food_id","date","created_at","level_reached") WHERE "completions"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "completions_food_index" ON "completions" USING btree ("practice_food_id","date","created_at","level_reached","series_id","id") WHERE "completions"."state" = 'done' and "completions"."level_reached" is not null and "completions"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "completions_step_index" ON "completions" USING btree ("step_id");--> statement-breakpoint
 CREATE INDEX "completions_author_index" ON "completions" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "diary_entries_author_index" ON "diary_entries" USING btree ("created_by");--> statement-breakpoint

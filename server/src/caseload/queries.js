@@ -11,6 +11,7 @@ import {
   profileMembers,
   profiles,
 } from '../db/schema/index.js';
+import { isActivePlan } from '../plans/queries.js';
 import { selectLatestFoodOffers } from '../progress/foodOffers.js';
 import { matchProfileIds, mergeRanges, START_DATE } from '../progress/placeholders.js';
 import { MAX_LOW_MOOD_SCORE, MIN_HIGH_STRESS_SCORE, TARGET_OFFER_COUNT } from './reviewReasons.js';
@@ -32,7 +33,7 @@ function selectProfiles(db) {
     })
     .from(profileClinicians)
     .innerJoin(profiles, eq(profiles.id, profileClinicians.profileId))
-    .leftJoin(plans, and(eq(plans.profileId, profiles.id), eq(plans.status, 'active')))
+    .leftJoin(plans, and(eq(plans.profileId, profiles.id), isActivePlan))
     .where(eq(profileClinicians.userId, sql.placeholder('clinicianId')));
 }
 
@@ -77,7 +78,7 @@ function selectReachedFoods(db) {
     .where(
       and(
         matchProfileIds(plans.profileId),
-        eq(plans.status, 'active'),
+        isActivePlan,
         ne(planFoods.category, 'safe'),
         eq(offerCountAtTarget, TARGET_OFFER_COUNT),
       ),

@@ -1,5 +1,6 @@
 import { and, count, desc, eq, gt, gte, isNotNull, max, min, or, sql } from 'drizzle-orm';
 import { completions, foods, mealLogs, planFoods, plans, planSteps } from '../db/schema/index.js';
+import { isActivePlan } from '../plans/queries.js';
 import {
   getOfferSortColumns,
   selectFoodOffers,
@@ -28,7 +29,7 @@ export function listFoodProgress(db, { profileId, recentStartDate }) {
   const activePlanId = db
     .select({ id: plans.id })
     .from(plans)
-    .where(and(eq(plans.profileId, profileId), eq(plans.status, 'active')));
+    .where(and(eq(plans.profileId, profileId), isActivePlan));
 
   return db
     .select({

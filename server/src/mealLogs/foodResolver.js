@@ -1,5 +1,6 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 import { normalizeText } from '../common/text.js';
+import { matchShortArray } from '../db/genericPlans.js';
 import { foods } from '../db/schema/index.js';
 import { findOrCreateFoods, requireKnownFoods } from '../foods/queries.js';
 
@@ -24,8 +25,8 @@ export function createFoodResolver(db) {
       and(
         eq(foods.profileId, sql.placeholder('profileId')),
         or(
-          sql`${foods.id} = any(${sql.placeholder('foodIds')})`,
-          sql`${foods.normalizedName} = any(${sql.placeholder('normalizedNames')})`,
+          matchShortArray(foods.id, sql.placeholder('foodIds')),
+          matchShortArray(foods.normalizedName, sql.placeholder('normalizedNames')),
         ),
       ),
     )

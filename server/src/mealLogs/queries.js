@@ -18,13 +18,18 @@ export const isProfileMeal = and(
   isNull(mealLogs.deletedAt),
 );
 
+/** Matches the foods of a meal through the primary key of mealFoods. */
+export function matchMealFoods({ id, createdAt }) {
+  return and(eq(mealFoods.createdAt, createdAt), eq(mealFoods.mealLogId, id));
+}
+
 /** Selects the foods of the enclosing query's meal as `{ foodId, name, ...extraFields }`. */
 export function collectMealFoods(extraFields) {
   return collectJsonArray(
     selectJsonObject({ foodId: mealFoods.foodId, name: foods.name, ...extraFields })
       .from(mealFoods)
       .innerJoin(foods, eq(foods.id, mealFoods.foodId))
-      .where(eq(mealFoods.mealLogId, mealLogs.id))
+      .where(matchMealFoods(mealLogs))
       .orderBy(mealFoods.order),
   );
 }

@@ -1,6 +1,6 @@
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { mealFoods, mealLogs, tombstones } from '../db/schema/index.js';
-import { selectMealLogs } from './queries.js';
+import { matchMealFoods, selectMealLogs } from './queries.js';
 
 /** Inserts a meal with its foods in one statement, which is atomic without a transaction. */
 function prepareInsert(db) {
@@ -84,7 +84,7 @@ export function createWriteStatements(db) {
         if (!mealLog) {
           return;
         }
-        await transaction.delete(mealFoods).where(eq(mealFoods.mealLogId, id));
+        await transaction.delete(mealFoods).where(matchMealFoods({ ...mealLog, id }));
         if (foodLevels.length > 0) {
           const rows = foodLevels.map((item, order) => ({
             ...item,

@@ -3,7 +3,7 @@ import { ApiError } from '../common/apiError.js';
 import { getLocalDate } from '../common/dates.js';
 import { plans, planSteps } from '../db/schema/index.js';
 import { listPlanProblems } from './problems.js';
-import { findActivePlan, findSavedDraft, listPublishedSteps } from './queries.js';
+import { findActivePlan, findSavedDraft, isActivePlan, listPublishedSteps } from './queries.js';
 import { beginRevision, setRevision } from './revisions.js';
 
 function hasChangedKindOrFood(step, publishedSteps) {
@@ -58,7 +58,7 @@ export function publishDraft(db, { user, request, now, timeZone }) {
     await transaction
       .update(plans)
       .set({ status: 'superseded' })
-      .where(and(eq(plans.profileId, profileId), eq(plans.status, 'active')));
+      .where(and(eq(plans.profileId, profileId), isActivePlan));
     await transaction
       .update(plans)
       .set({ ...revisionValues, status: 'active', effectiveDate: getLocalDate(now, timeZone) })

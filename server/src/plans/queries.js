@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, ne } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, sql } from 'drizzle-orm';
 import { buildPage } from '../common/pagination.js';
 import { collectJsonArray, selectJsonObject } from '../db/json.js';
 import { foods, planFoods, plans, planSteps, users } from '../db/schema/index.js';
@@ -44,6 +44,8 @@ export const planSelection = {
 };
 
 export const isPublished = ne(plans.status, 'draft');
+// With a bound status, a generic plan cannot use the partial index plans_active_unique.
+export const isActivePlan = sql`${plans.status} = 'active'`;
 
 async function findPlan(db, ...conditions) {
   const [plan] = await db
@@ -58,7 +60,7 @@ export function findSavedDraft(db, profileId) {
 }
 
 export function findActivePlan(db, profileId) {
-  return findPlan(db, eq(plans.profileId, profileId), eq(plans.status, 'active'));
+  return findPlan(db, eq(plans.profileId, profileId), isActivePlan);
 }
 
 export function findPublishedPlan(db, id) {

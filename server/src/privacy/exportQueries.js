@@ -10,6 +10,7 @@ import {
   profileMembers,
   profiles,
 } from '../db/schema/index.js';
+import { matchMealFoods } from '../mealLogs/queries.js';
 
 function pickEntryColumns(table) {
   return { id: table.id, date: table.date, recordedAt: table.recordedAt, text: table.note };
@@ -41,7 +42,7 @@ export function listOwnMealFoods(db, author) {
       level: mealFoods.level,
     })
     .from(mealLogs)
-    .leftJoin(mealFoods, eq(mealFoods.mealLogId, mealLogs.id))
+    .leftJoin(mealFoods, matchMealFoods(mealLogs))
     .leftJoin(foods, eq(foods.id, mealFoods.foodId))
     .where(and(matchOwnEntries(mealLogs, author), isNull(mealLogs.deletedAt)))
     .orderBy(mealLogs.id, mealFoods.order);

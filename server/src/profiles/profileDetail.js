@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { plans } from '../db/schema/index.js';
+import { isActivePlan } from '../plans/queries.js';
 import { countUnreadMessages } from '../messages/threadQueries.js';
 import { getProfile } from './queries.js';
 
@@ -7,7 +8,7 @@ async function findActivePlanVersion(db, profileId) {
   const [plan] = await db
     .select({ version: plans.version })
     .from(plans)
-    .where(and(eq(plans.profileId, profileId), eq(plans.status, 'active')));
+    .where(and(eq(plans.profileId, profileId), isActivePlan));
   return plan?.version ?? null;
 }
 

@@ -1,6 +1,7 @@
-import { and, desc, eq, isNotNull, isNull, not, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, not, notExists, sql } from 'drizzle-orm';
 import { alias, unionAll } from 'drizzle-orm/pg-core';
-import { completions, mealFoods } from '../db/schema/index.js';
+import { inlineLimit } from '../db/genericPlans.js';
+import { completions, matchPracticeOffer, mealFoods } from '../db/schema/index.js';
 
 // An offer is one occasion on which a food reached a level: a food of a meal, or a done practice
 // with a level. A practice step is one offer a day, at the best level that any member recorded.
@@ -20,12 +21,7 @@ function selectMealOffers(db, foodId) {
 }
 
 function matchDonePractice(table, foodId) {
-  return and(
-    eq(table.practiceFoodId, foodId),
-    eq(table.state, 'done'),
-    isNotNull(table.levelReached),
-    isNull(table.deletedAt),
-  );
+  return and(eq(table.practiceFoodId, foodId), matchPracticeOffer(table));
 }
 
 function selectPracticeOffers(db, foodId) {
@@ -60,7 +56,9 @@ export function getOfferSortColumns(offers) {
 }
 
 function limitToLatest(query, offerCount) {
-  return query.orderBy((offers) => getOfferSortColumns(offers).map(desc)).limit(offerCount);
+  return query
+    .orderBy((offers) => getOfferSortColumns(offers).map(desc))
+    .limit(inlineLimit(offerCount));
 }
 
 export function selectFoodOffers(db, foodId) {

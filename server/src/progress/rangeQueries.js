@@ -1,4 +1,5 @@
 import { and, between, desc, eq, isNull, lte, sql } from 'drizzle-orm';
+import { inlineLimit } from '../db/genericPlans.js';
 import { foods, mealLogs, planFoods, plans } from '../db/schema/index.js';
 import { createDiaryQueries } from '../diary/queries.js';
 import { getReadableAuthorId, selectComparableEntries } from '../diary/rules.js';
@@ -36,7 +37,7 @@ function selectOfferedFoods(db) {
     .from(plans)
     .where(and(eq(plans.profileId, PROFILE_ID), lte(plans.effectiveDate, END_DATE)))
     .orderBy(desc(plans.version))
-    .limit(1);
+    .limit(inlineLimit(1));
 
   return db
     .select({ ...PLAN_FOOD_COLUMNS, offers: rangeOffers.items })

@@ -1,4 +1,5 @@
 import { and, desc, eq, isNull, lt, lte, sql } from 'drizzle-orm';
+import { inlineLimit } from '../db/genericPlans.js';
 import { collectJsonArray, selectJsonObject } from '../db/json.js';
 import {
   completions,
@@ -9,17 +10,17 @@ import {
   planSteps,
   profiles,
 } from '../db/schema/index.js';
-import { collectMealFoods, isProfileMeal, newestMealFirst } from '../mealLogs/queries.js';
+import {
+  collectMealFoods,
+  isProfileMeal,
+  matchMealFoods,
+  newestMealFirst,
+} from '../mealLogs/queries.js';
 import { planSelection } from '../plans/queries.js';
 
 const MAX_RECENT_FOODS = 12;
 // Bounds the scan for a profile that has fewer than MAX_RECENT_FOODS foods.
 const MAX_RECENT_MEALS = 30;
-
-/** With a bound limit, PostgreSQL overestimates the generic plan and replans every execution. */
-function inlineLimit(rowCount) {
-  return sql`${rowCount}`.inlineParams();
-}
 
 /** For each practice step of the enclosing query's plan: its best result on its last done date. */
 function collectLastPracticeResults(db) {
@@ -56,6 +57,7 @@ function collectRecentFoods(db) {
   const recentMeals = db
     .select({
       id: mealLogs.id,
+      createdAt: mealLogs.createdAt,
       rank: sql`row_number() over (order by ${sql.join(newestMealFirst, sql`, `)})`.as('meal_rank'),
     })
     .from(mealLogs)
@@ -63,15 +65,23 @@ function collectRecentFoods(db) {
     .orderBy(...newestMealFirst)
     .limit(inlineLimit(MAX_RECENT_MEALS))
     .as('recent_meals');
+  const recentFoods = db
+    .select({
+      foodId: mealFoods.foodId,
+      rank: sql`min(array[${recentMeals.rank}, ${mealFoods.order}])`.as('food_rank'),
+    })
+    .from(recentMeals)
+    .innerJoin(mealFoods, matchMealFoods(recentMeals))
+    .groupBy(mealFoods.foodId)
+    .orderBy(({ rank }) => rank)
+    .limit(inlineLimit(MAX_RECENT_FOODS))
+    .as('recent_foods');
 
   return collectJsonArray(
     selectJsonObject({ foodId: foods.id, name: foods.name })
-      .from(recentMeals)
-      .innerJoin(mealFoods, eq(mealFoods.mealLogId, recentMeals.id))
-      .innerJoin(foods, eq(foods.id, mealFoods.foodId))
-      .groupBy(foods.id)
-      .orderBy(sql`min(array[${recentMeals.rank}, ${mealFoods.order}])`)
-      .limit(inlineLimit(MAX_RECENT_FOODS)),
+      .from(recentFoods)
+      .innerJoin(foods, eq(foods.id, recentFoods.foodId))
+      .orderBy(recentFoods.rank),
   );
 }
 

@@ -93,7 +93,8 @@ export const mealFoods = pgTable(
     order: smallint('sort_order').notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.mealLogId, table.foodId] }),
+    // Client ids are random. Leading with createdAt keeps recent meals on the same few index pages.
+    primaryKey({ columns: [table.createdAt, table.mealLogId, table.foodId] }),
     index('meal_foods_food_index')
       .on(table.foodId, table.date, table.createdAt, table.level)
       .where(not(table.isDeleted)),
@@ -107,6 +108,11 @@ export const mealFoods = pgTable(
     checkRange('meal_foods_level_range', table.level, 0, 5),
   ],
 );
+
+/** The predicate of completions_food_index. A bound state would not match it in a generic plan. */
+export function matchPracticeOffer({ state, levelReached, deletedAt }) {
+  return sql`${state} = 'done' and ${levelReached} is not null and ${deletedAt} is null`;
+}
 
 export const completions = pgTable(
   'completions',
@@ -129,9 +135,17 @@ export const completions = pgTable(
     index('completions_series_index')
       .on(table.profileId, table.seriesId, table.date)
       .where(isNull(table.deletedAt)),
+    // Holds every column that a food's offers need, so that they are read without the table.
     index('completions_food_index')
-      .on(table.practiceFoodId, table.date, table.createdAt, table.levelReached)
-      .where(isNull(table.deletedAt)),
+      .on(
+        table.practiceFoodId,
+        table.date,
+        table.createdAt,
+        table.levelReached,
+        table.seriesId,
+        table.id,
+      )
+      .where(matchPracticeOffer(table)),
     index('completions_step_index').on(table.stepId),
     index('completions_author_index').on(table.createdBy),
     checkRange('completions_level_reached_range', table.levelReached, 0, 5),
