@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentDate } from '../hooks/useCurrentDate';
+import { listEntryDates } from '../utils/calendarDates';
 import { formatMonthDay, formatRelativeDate } from '../utils/dateLabels';
-import { listEntryDates } from '../utils/entryDates';
 import { Chip } from './Chip';
 import { OptionSheet } from './OptionSheet';
 

@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
 
-import { useMe } from '../hooks/useAccount';
+import { useMe } from '../hooks/account/useAccount';
 import { usePreference } from '../hooks/usePreference';
 import { useTimeZoneSync } from '../hooks/useTimeZoneSync';
 import { listProfilesByStatus } from '../services/cache/meQuery';

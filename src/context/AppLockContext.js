@@ -1,9 +1,9 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useLocalAuthentication } from '../hooks/useLocalAuthentication';
+import { useLocalAuthentication } from '../hooks/account/useLocalAuthentication';
 import { usePreference } from '../hooks/usePreference';
-import { getNextLockState, LOCKED_STATE, UNLOCKED_STATE } from '../utils/appLockState';
+import { getNextLockState, LOCKED_STATE, UNLOCKED_STATE } from '../utils/account/appLockState';
 import { useSession } from './SessionContext';
 
 const AppLockContext = createContext(null);

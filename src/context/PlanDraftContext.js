@@ -8,7 +8,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 
-import { getDraftQueryKey } from '../hooks/usePlans';
+import { getDraftQueryKey } from '../hooks/plan/usePlans';
 import { createDraftEditor } from '../services/planDraft/draftEditor';
 import { useServices } from './ServicesContext';
 import { useApiClient } from './SessionContext';

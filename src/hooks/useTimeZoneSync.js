@@ -4,7 +4,7 @@ import { updateProfile } from '../api/profiles';
 import { useApiClient } from '../context/SessionContext';
 import { listProfilesByStatus } from '../services/cache/meQuery';
 import { getDeviceTimeZone } from '../utils/deviceTime';
-import { useMe } from './useAccount';
+import { useMe } from './account/useAccount';
 
 /**
  * Sends the device's time zone to each active profile that has another, checked after every /me

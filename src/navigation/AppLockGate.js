@@ -3,7 +3,7 @@ import { Portal } from 'react-native-paper';
 
 import { Screen } from '../components/Screen';
 import { useAppLock } from '../context/AppLockContext';
-import { useAppSwitcherProtection } from '../hooks/useAppSwitcherProtection';
+import { useAppSwitcherProtection } from '../hooks/account/useAppSwitcherProtection';
 import { LockScreen } from '../screens/LockScreen';
 
 /**

@@ -2,9 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { RejectedPhotosSheet } from '../components/photos/RejectedPhotosSheet';
-import { useClinicianNotifications } from '../hooks/useClinicianNotifications';
-import { useMessageThreads } from '../hooks/useMessageThreads';
-import { usePhotoRecovery } from '../hooks/usePhotoRecovery';
+import { useMessageThreads } from '../hooks/messages/useMessageThreads';
+import { useClinicianNotifications } from '../hooks/notifications/useClinicianNotifications';
+import { usePhotoRecovery } from '../hooks/photos/usePhotoRecovery';
 import { CaseloadScreen } from '../screens/clinician/CaseloadScreen';
 import { InboxScreen } from '../screens/clinician/InboxScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';

@@ -2,9 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { RejectedPhotosSheet } from '../components/photos/RejectedPhotosSheet';
-import { useFamilyNotifications } from '../hooks/useFamilyNotifications';
-import { useMessageThreads } from '../hooks/useMessageThreads';
-import { usePhotoRecovery } from '../hooks/usePhotoRecovery';
+import { useMessageThreads } from '../hooks/messages/useMessageThreads';
+import { useFamilyNotifications } from '../hooks/notifications/useFamilyNotifications';
+import { usePhotoRecovery } from '../hooks/photos/usePhotoRecovery';
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
 import { MessagesScreen } from '../screens/family/MessagesScreen';
 import { TodayScreen } from '../screens/family/TodayScreen';

@@ -6,7 +6,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { colors } from '../constants/theme';
 import { useActiveProfile } from '../context/ActiveProfileContext';
 import { useSession } from '../context/SessionContext';
-import { useNotificationCleanup } from '../hooks/useNotificationCleanup';
+import { useNotificationCleanup } from '../hooks/notifications/useNotificationCleanup';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 import { AuthNavigator } from './AuthNavigator';
 import { ClinicianNavigator } from './ClinicianNavigator';

@@ -9,9 +9,9 @@ import { Screen } from '../components/Screen';
 import { SignOutDialog } from '../components/settings/SignOutDialog';
 import { colors, spacing } from '../constants/theme';
 import { useAppLock } from '../context/AppLockContext';
+import { useSignOut } from '../hooks/account/useSignOut';
 import { useIsAppActive } from '../hooks/useIsAppActive';
 import { useKeyboardDismissal } from '../hooks/useKeyboardDismissal';
-import { useSignOut } from '../hooks/useSignOut';
 
 /** Makes Android's back button leave the app instead of closing a covered screen or dialog. */
 function useBackButtonExit() {

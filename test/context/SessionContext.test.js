@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 
 import { getErrorCode } from '../../src/api/errors';
-import { useMe } from '../../src/hooks/useAccount';
+import { useMe } from '../../src/hooks/account/useAccount';
 import { createFamilyUser, createMealLog } from '../support/factories';
 import { renderDataHook } from '../support/renderDataHook';
 import { renderTodayData } from '../support/renderTodayData';

@@ -4,8 +4,8 @@ import { act, waitFor } from '@testing-library/react-native';
 
 import { listMessages } from '../../src/api/messages';
 import { useApiClient } from '../../src/context/SessionContext';
+import { useRecordActions } from '../../src/hooks/outbox/useRecordActions';
 import { usePreference } from '../../src/hooks/usePreference';
-import { useRecordActions } from '../../src/hooks/useRecordActions';
 import { getMessagesQueryKey } from '../../src/services/cache/queryKeys';
 import { createMessage } from '../support/messageFactories';
 import { renderDataHook } from '../support/renderDataHook';

@@ -1,11 +1,11 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { useCompletionActions } from '../../src/hooks/useCompletions';
+import { useCompletionActions } from '../../src/hooks/entries/useCompletions';
+import { useDiaryActions } from '../../src/hooks/entries/useDiary';
+import { useMealLogActions } from '../../src/hooks/entries/useMealLogs';
+import { useToday } from '../../src/hooks/entries/useToday';
+import { useOutbox, useOutboxItems } from '../../src/hooks/outbox/useOutbox';
 import { useCurrentDate } from '../../src/hooks/useCurrentDate';
-import { useDiaryActions } from '../../src/hooks/useDiary';
-import { useMealLogActions } from '../../src/hooks/useMealLogs';
-import { useOutbox, useOutboxItems } from '../../src/hooks/useOutbox';
-import { useToday } from '../../src/hooks/useToday';
 import { getDeviceDate } from '../../src/utils/deviceTime';
 import { renderDataHook } from './renderDataHook';
 

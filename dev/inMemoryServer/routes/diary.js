@@ -1,5 +1,5 @@
-import { getDiaryKind } from '../../../src/utils/diary';
-import { compareNewestFirst } from '../../../src/utils/mergeRecords';
+import { getDiaryKind } from '../../../src/utils/entries/diary';
+import { compareNewestFirst } from '../../../src/utils/outbox/mergeRecords';
 import { requireProfileAccess } from '../access';
 import { getPage } from '../pagination';
 import { upsertRecord } from '../records';

@@ -1,4 +1,4 @@
-import { compareNewestFirst } from '../../../src/utils/mergeRecords';
+import { compareNewestFirst } from '../../../src/utils/outbox/mergeRecords';
 import { requireProfileAccess } from '../access';
 import { ApiError } from '../errors';
 import { findOrCreateFood } from '../foods';

@@ -1,4 +1,4 @@
-import { listUnreadMessages } from '../../../src/utils/messages';
+import { listUnreadMessages } from '../../../src/utils/messages/thread';
 import { hasProfileAccess, requireProfileAccess } from '../access';
 import { insertMessage } from '../messages';
 import { getPage } from '../pagination';

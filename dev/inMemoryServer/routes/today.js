@@ -1,4 +1,4 @@
-import { compareNewestFirst } from '../../../src/utils/mergeRecords';
+import { compareNewestFirst } from '../../../src/utils/outbox/mergeRecords';
 import { requireProfileAccess } from '../access';
 
 const MAX_RECENT_FOOD_COUNT = 12;

@@ -1,5 +1,5 @@
+import { listEntryDates } from '../../../src/utils/calendarDates';
 import { getDeviceDate } from '../../../src/utils/deviceTime';
-import { listEntryDates } from '../../../src/utils/entryDates';
 import { requireProfileAccess } from '../access';
 
 const NO_PRACTICE = { doneCount: 0, scheduledCount: 0, percent: null };

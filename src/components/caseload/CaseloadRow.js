@@ -3,7 +3,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { describePatient, formatPatientSummary, formatReviewReason } from '../../utils/caseload';
+import {
+  describePatient,
+  formatPatientSummary,
+  formatReviewReason,
+} from '../../utils/patient/caseload';
 import { Avatar } from '../Avatar';
 import { CardSegment } from '../CardSegment';
 import { ListRow } from '../ListRow';

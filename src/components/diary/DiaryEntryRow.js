@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SCORE_ICONS } from '../../constants/scores';
-import { formatTags } from '../../utils/diary';
+import { formatTags } from '../../utils/entries/diary';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Chevron, ListRow } from '../ListRow';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatWeekday } from '../../utils/dateLabels';
-import { formatTags } from '../../utils/diary';
+import { formatTags } from '../../utils/entries/diary';
 import { joinDetails } from '../../utils/text';
 import { ConfirmDialog } from '../ConfirmDialog';
 

@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_DIARY_TAG_COUNT } from '../../constants/limits';
-import { listTagOptions } from '../../utils/diary';
+import { MAX_TAGS_PER_ENTRY } from '../../constants/limits';
+import { listTagOptions } from '../../utils/entries/diary';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
@@ -14,8 +14,8 @@ export function DiaryTagsCard({ control, kind }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'tags' });
   const selectedTags = field.value;
-  const counts = { selectedCount: selectedTags.length, maxCount: MAX_DIARY_TAG_COUNT };
-  const isAtLimit = selectedTags.length >= MAX_DIARY_TAG_COUNT;
+  const counts = { selectedCount: selectedTags.length, maxCount: MAX_TAGS_PER_ENTRY };
+  const isAtLimit = selectedTags.length >= MAX_TAGS_PER_ENTRY;
 
   function toggleTag(tag) {
     const otherTags = selectedTags.filter((selectedTag) => selectedTag !== tag);

@@ -2,7 +2,7 @@ import { Text, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 
 import { colors, fontFamilies, radii, spacing, typography } from '../../constants/theme';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenLink } from '../../hooks/explore/useOpenLink';
 
 function renderHeading(node, children) {
   return (

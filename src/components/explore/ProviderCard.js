@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { getEmailUrl, getPhoneUrl } from '../../utils/links';
+import { useOpenLink } from '../../hooks/explore/useOpenLink';
+import { getEmailUrl, getPhoneUrl } from '../../utils/explore/links';
 import { joinDetails } from '../../utils/text';
 import { Button } from '../Button';
 import { Card } from '../Card';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useProviders } from '../../hooks/explore/useProviders';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useProviders } from '../../hooks/useProviders';
-import { EMPTY_FILTERS, hasActiveFilter } from '../../utils/providerFilters';
+import { EMPTY_FILTERS, hasActiveFilter } from '../../utils/explore/providerFilters';
 import { EmptyState } from '../EmptyState';
 import { ScreenList } from '../ScreenList';
 import { SectionHeader } from '../SectionHeader';

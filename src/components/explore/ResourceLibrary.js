@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useResources } from '../../hooks/useResources';
+import { useResources } from '../../hooks/explore/useResources';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { EmptyState } from '../EmptyState';

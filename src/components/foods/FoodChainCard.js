@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { listFoodChains } from '../../utils/foodChains';
+import { listFoodChains } from '../../utils/progress/foodChains';
 import { Card } from '../Card';
 import { DividedList } from '../DividedList';
 import { SectionHeader } from '../SectionHeader';

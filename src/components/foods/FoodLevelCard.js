@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { formatShortMonthDay } from '../../utils/dateLabels';
-import { describeDailyLevels, describeFoodTarget } from '../../utils/progressLabels';
+import { describeDailyLevels, describeFoodTarget } from '../../utils/progress/labels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DailyLineChart } from '../DailyLineChart';

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { STEP_KIND_STYLES } from '../../constants/steps';
 import { spacing } from '../../constants/theme';
-import { useFoodProgressList } from '../../hooks/useFoodProgress';
-import { listFoodRows } from '../../utils/foodGroups';
-import { describeFoodProgress, describeFoodTarget } from '../../utils/progressLabels';
+import { useFoodProgressList } from '../../hooks/progress/useFoodProgress';
+import { listFoodRows } from '../../utils/progress/foodGroups';
+import { describeFoodProgress, describeFoodTarget } from '../../utils/progress/labels';
 import { CardSegment, segmentedListStyle } from '../CardSegment';
 import { EmptyState } from '../EmptyState';
 import { ScreenList } from '../ScreenList';

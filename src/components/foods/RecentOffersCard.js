@@ -4,8 +4,8 @@ import { ActivityIndicator } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
+import { useMealLogLink } from '../../hooks/entries/useMealLogLink';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useMealLogLink } from '../../hooks/useMealLogLink';
 import { formatCalendarDate, formatRelativeDate } from '../../utils/dateLabels';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';

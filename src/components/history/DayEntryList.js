@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { listDoneChecklistTitles } from '../../utils/history';
-import { sortMealLogs } from '../../utils/meals';
+import { sortMealLogs } from '../../utils/entries/meals';
+import { listDoneChecklistTitles } from '../../utils/progress/history';
 import { joinDetails } from '../../utils/text';
 import { DividedList } from '../DividedList';
 import { IconText } from '../IconText';

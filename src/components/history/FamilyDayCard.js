@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
+import { listEntryDates, shiftDate } from '../../utils/calendarDates';
 import { formatDayHeading, formatRelativeDate } from '../../utils/dateLabels';
-import { listEntryDates, shiftDate } from '../../utils/entryDates';
-import { findStepOfSeries } from '../../utils/planSteps';
+import { findStepOfSeries } from '../../utils/entries/planSteps';
 import { Card } from '../Card';
 import { DiaryEntryRow } from '../diary/DiaryEntryRow';
 import { SectionHeader } from '../SectionHeader';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { formatDayHeading } from '../../utils/dateLabels';
-import { listUnrecordedPractice } from '../../utils/history';
+import { listUnrecordedPractice } from '../../utils/progress/history';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';

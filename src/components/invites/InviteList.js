@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { describeClosedInvite } from '../../utils/invites';
+import { describeClosedInvite } from '../../utils/patient/invites';
 import { CardSegment, segmentedListStyle } from '../CardSegment';
 import { ListRow } from '../ListRow';
 import { ScreenList } from '../ScreenList';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useRevokeInvite } from '../../hooks/useProfileInvites';
-import { useCopyText, useShareMessage } from '../../hooks/useSharing';
+import { useRevokeInvite } from '../../hooks/patient/useProfileInvites';
+import { useCopyText, useShareMessage } from '../../hooks/patient/useSharing';
 import { formatInviteCode } from '../../utils/codes';
 import { formatCalendarDate } from '../../utils/dateLabels';
-import { buildInviteMessage } from '../../utils/invites';
+import { buildInviteMessage } from '../../utils/patient/invites';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';

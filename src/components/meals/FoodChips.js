@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { deduplicateFoods, isSameFood } from '../../utils/meals';
+import { deduplicateFoods, isSameFood } from '../../utils/entries/meals';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { FormTextField } from '../FormTextField';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MEAL_TYPE_ICONS } from '../../constants/meals';
 import { radii } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
-import { getAuthorLabel } from '../../utils/authorLabels';
+import { getAuthorLabel } from '../../utils/entries/authorLabels';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Chevron, ListRow } from '../ListRow';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PHOTO_SOURCES } from '../../constants/photos';
 import { useUserScope } from '../../context/SessionContext';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { ErrorBanner } from '../ErrorBanner';

@@ -14,8 +14,8 @@ import {
   spacing,
   typography,
 } from '../../constants/theme';
-import { useMessageDraft } from '../../hooks/useMessageDraft';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { useMessageDraft } from '../../hooks/messages/useMessageDraft';
+import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import { createTextSchema } from '../../utils/validation';
 import { ActionSheet } from '../ActionSheet';
 import { ErrorBanner } from '../ErrorBanner';

@@ -3,11 +3,11 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
+import { useMessages } from '../../hooks/messages/useMessages';
+import { useReadPosition } from '../../hooks/messages/useReadPosition';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useMessages } from '../../hooks/useMessages';
-import { useReadPosition } from '../../hooks/useReadPosition';
 import { formatRelativeDate } from '../../utils/dateLabels';
-import { buildMessageRows } from '../../utils/messages';
+import { buildMessageRows } from '../../utils/messages/thread';
 import { MessageRow } from './MessageRow';
 import { ThreadStart } from './ThreadStart';
 

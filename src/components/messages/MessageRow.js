@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { getMessageCaption } from '../../utils/messageLabels';
+import { getMessageCaption } from '../../utils/messages/labels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { RejectedItemActions } from '../outbox/RejectedItemActions';

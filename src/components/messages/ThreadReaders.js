@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
-import { getReplyHoursLabel } from '../../utils/messageLabels';
-import { listThreadReaders } from '../../utils/threadReaders';
+import { getReplyHoursLabel } from '../../utils/messages/labels';
+import { listThreadReaders } from '../../utils/messages/readers';
 import { Avatar } from '../Avatar';
 import { BottomSheet } from '../BottomSheet';
 import { DividedList } from '../DividedList';

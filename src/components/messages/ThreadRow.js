@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
-import { formatMessageAge, getMessagePreview } from '../../utils/messageLabels';
+import { formatMessageAge, getMessagePreview } from '../../utils/messages/labels';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';

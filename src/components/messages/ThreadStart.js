@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
-import { getReadersSentence } from '../../utils/threadReaders';
+import { getReadersSentence } from '../../utils/messages/readers';
 import { EmptyState } from '../EmptyState';
 import { IconText } from '../IconText';
 import { NextPageStatus } from '../NextPageStatus';

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
-import { useMessageThreads } from '../../hooks/useMessageThreads';
+import { useMessageThreads } from '../../hooks/messages/useMessageThreads';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { Chip } from '../Chip';
 import { CountBadge } from '../CountBadge';

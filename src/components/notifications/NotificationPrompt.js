@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { useNotificationSettings } from '../../hooks/useNotificationSettings';
+import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
 import { usePreference } from '../../hooks/usePreference';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useNotificationSettings } from '../../hooks/useNotificationSettings';
+import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
 import { summarizeSettings } from '../../utils/notificationSettings';
 import { ListRow } from '../ListRow';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { formatMonthDay } from '../../utils/dateLabels';
-import { describeOutboxRecord } from '../../utils/outboxLabels';
+import { describeOutboxRecord } from '../../utils/outbox/labels';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

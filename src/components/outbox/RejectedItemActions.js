@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../context/SnackbarContext';
-import { useOutbox } from '../../hooks/useOutbox';
+import { useOutbox } from '../../hooks/outbox/useOutbox';
 import { getErrorCodeMessage } from '../../utils/errorMessages';
 import { Banner } from '../Banner';
 import { Button } from '../Button';

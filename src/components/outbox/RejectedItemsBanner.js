@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useOutboxItems } from '../../hooks/useOutbox';
+import { useOutboxItems } from '../../hooks/outbox/useOutbox';
 import { Banner } from '../Banner';
 
 export function RejectedItemsBanner() {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
-import { useRemoveClinician } from '../../hooks/useMemberships';
+import { useRemoveClinician } from '../../hooks/patient/useMemberships';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';

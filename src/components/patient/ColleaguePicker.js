@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAddClinician, useClinicians } from '../../hooks/useMemberships';
+import { useAddClinician, useClinicians } from '../../hooks/patient/useMemberships';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';

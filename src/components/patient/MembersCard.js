@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useRemoveMember } from '../../hooks/useMemberships';
+import { useRemoveMember } from '../../hooks/patient/useMemberships';
 import { formatCalendarDate } from '../../utils/dateLabels';
-import { canInviteMember } from '../../utils/invites';
+import { canInviteMember } from '../../utils/patient/invites';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRestoreProfile } from '../../hooks/useProfiles';
+import { useRestoreProfile } from '../../hooks/patient/useProfiles';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { ConfirmMutationDialog } from '../ConfirmMutationDialog';

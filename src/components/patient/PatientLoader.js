@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorStatus } from '../../api/errors';
-import { useProfile } from '../../hooks/useProfiles';
+import { useProfile } from '../../hooks/patient/useProfiles';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { QueryFallback } from '../QueryFallback';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useArchiveProfile } from '../../hooks/useProfiles';
+import { useArchiveProfile } from '../../hooks/patient/useProfiles';
 import { ActionSheet } from '../ActionSheet';
 import { ConfirmMutationDialog } from '../ConfirmMutationDialog';
 import { IconButton } from '../IconButton';

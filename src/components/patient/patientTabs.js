@@ -1,7 +1,7 @@
-import { PatientDiaryTab } from '../patientTabs/PatientDiaryTab';
-import { PatientFoodsTab } from '../patientTabs/PatientFoodsTab';
-import { PatientLogsTab } from '../patientTabs/PatientLogsTab';
-import { PatientWeekTab } from '../patientTabs/PatientWeekTab';
+import { PatientDiaryTab } from './PatientDiaryTab';
+import { PatientFoodsTab } from './PatientFoodsTab';
+import { PatientLogsTab } from './PatientLogsTab';
+import { PatientWeekTab } from './PatientWeekTab';
 
 /** The body of each segment of the Patient screen, in order. Each takes `profile`. */
 export const PATIENT_TABS = {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { REJECTED_PHOTOS_PREFERENCE } from '../../constants/preferenceNames';
 import { usePreference } from '../../hooks/usePreference';
 import { formatMonthDay } from '../../utils/dateLabels';
-import { describeOutboxRecord } from '../../utils/outboxLabels';
+import { describeOutboxRecord } from '../../utils/outbox/labels';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { EDITOR_FOOD_CATEGORIES, FOOD_CATEGORY_STYLES } from '../../constants/plans';
-import { listFoodChains } from '../../utils/foodChains';
+import { listFoodChains } from '../../utils/progress/foodChains';
 import { DividedList } from '../DividedList';
 import { FoodChain } from '../foods/FoodChain';
-import { FoodRow } from './FoodRow';
+import { PlanFoodRow } from './PlanFoodRow';
 import { PlanSection } from './PlanSection';
 
 /** A card per food category. Each ring shows a target level. Without handlers it is read-only. */
@@ -22,7 +22,7 @@ export function FoodSections({ foods, getRecentLevel, getAnnotations, onFoodPres
 
   function renderFood(food) {
     return (
-      <FoodRow
+      <PlanFoodRow
         key={food.foodId}
         food={food}
         recentLevel={getRecentLevel?.(food.foodId)}

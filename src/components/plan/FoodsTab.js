@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useAnnotatedContent } from '../../hooks/useAnnotatedContent';
-import { useLoggedFoods, useNewFoodForm } from '../../hooks/usePlanFoods';
+import { useAnnotatedContent } from '../../hooks/plan/useAnnotatedContent';
+import { useLoggedFoods, useNewFoodForm } from '../../hooks/plan/usePlanFoods';
 import { findFood } from '../../utils/plan/content';
 import { FoodSections } from './FoodSections';
 import { SuggestedFoodsCard } from './SuggestedFoodsCard';

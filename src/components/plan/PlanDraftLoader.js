@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PlanDraftProvider } from '../../context/PlanDraftContext';
-import { useServerDraft } from '../../hooks/usePlans';
+import { useServerDraft } from '../../hooks/plan/usePlans';
 import { QueryFallback } from '../QueryFallback';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftState } from '../../context/PlanDraftContext';
-import { useDiscardDraft } from '../../hooks/useDraftActions';
+import { useDiscardDraft } from '../../hooks/plan/useDraftActions';
 import { hasDraft, isDraftEmpty } from '../../services/planDraft/draftState';
 import { ActionSheet } from '../ActionSheet';
 import { ConfirmMutationDialog } from '../ConfirmMutationDialog';

@@ -5,7 +5,7 @@ import { STEP_KIND_STYLES } from '../../constants/steps';
 import { findFood } from '../../utils/plan/content';
 import { DividedList } from '../DividedList';
 import { PlanSection } from './PlanSection';
-import { StepRow } from './StepRow';
+import { PlanStepRow } from './PlanStepRow';
 
 /** A card per step kind. Without handlers it is read-only. */
 export function StepSections({ content, getAnnotations, onStepPress, onMenuPress, onAddPress }) {
@@ -13,7 +13,7 @@ export function StepSections({ content, getAnnotations, onStepPress, onMenuPress
 
   function renderStep(step) {
     return (
-      <StepRow
+      <PlanStepRow
         key={step.seriesId}
         step={step}
         food={findFood(content.foods, step.foodId)}

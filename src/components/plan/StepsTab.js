@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_PLAN_STEP_COUNT } from '../../constants/limits';
+import { MAX_STEPS_PER_PLAN } from '../../constants/limits';
 import { usePlanDraft } from '../../context/PlanDraftContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { useAnnotatedContent } from '../../hooks/useAnnotatedContent';
+import { useAnnotatedContent } from '../../hooks/plan/useAnnotatedContent';
 import { duplicateStep, findAdjacentStep, moveStep, removeStep } from '../../utils/plan/edits';
 import { getStepTitle } from '../../utils/plan/labels';
 import { ActionSheet } from '../ActionSheet';
@@ -35,10 +35,10 @@ export function StepsTab() {
   }
 
   function runIfBelowLimit(addStep) {
-    if (content.steps.length < MAX_PLAN_STEP_COUNT) {
+    if (content.steps.length < MAX_STEPS_PER_PLAN) {
       addStep();
     } else {
-      showSnackbar(t('plan.steps.limit', { count: MAX_PLAN_STEP_COUNT }), 'error-outline');
+      showSnackbar(t('plan.steps.limit', { count: MAX_STEPS_PER_PLAN }), 'error-outline');
     }
   }
 

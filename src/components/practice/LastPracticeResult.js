@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../hooks/entries/useToday';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useToday } from '../../hooks/useToday';
 import { formatRelativeDate } from '../../utils/dateLabels';
-import { findLastPracticeResult } from '../../utils/planSteps';
+import { findLastPracticeResult } from '../../utils/entries/planSteps';
 import { AppText } from '../AppText';
 
 /** Recalls the level that `step` last reached before `date`. */

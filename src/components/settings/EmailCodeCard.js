@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SIGN_IN_CODE_LENGTH } from '../../constants/limits';
+import { useSignInLink } from '../../hooks/account/useSignInLink';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useSignInLink } from '../../hooks/useSignInLink';
 import { normalizeSignInCode } from '../../utils/codes';
 import { CodeInput } from '../auth/CodeInput';
 import { Button } from '../Button';

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
-import { useExportData } from '../../hooks/usePrivacy';
+import { useExportData } from '../../hooks/account/usePrivacy';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { ErrorBanner } from '../ErrorBanner';
 import { Icon } from '../Icon';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { getViewerName } from '../../utils/account/profileViews';
 import { formatRelativeDate, formatTime } from '../../utils/dateLabels';
-import { getViewerName } from '../../utils/profileViews';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../Avatar';
 import { ListRow } from '../ListRow';

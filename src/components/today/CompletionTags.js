@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { getAuthorLabel } from '../../utils/authorLabels';
+import { getAuthorLabel } from '../../utils/entries/authorLabels';
 import { SyncStatusTag } from '../outbox/SyncStatusTag';
 import { Tag } from '../Tag';
 import { WrapRow } from '../WrapRow';

@@ -5,7 +5,7 @@ import {
   findEffectiveCompletion,
   findLastPracticeResult,
   selectStepsForWeekday,
-} from '../../utils/planSteps';
+} from '../../utils/entries/planSteps';
 import { Card } from '../Card';
 import { DividedList } from '../DividedList';
 import { EmptyState } from '../EmptyState';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { useCompletionActions } from '../../hooks/useCompletions';
+import { useCompletionActions } from '../../hooks/entries/useCompletions';
 import { playSelectionHaptic } from '../../services/haptics';
-import { getAuthorLabel } from '../../utils/authorLabels';
-import { findEffectiveCompletion, findOwnCompletion } from '../../utils/planSteps';
+import { getAuthorLabel } from '../../utils/entries/authorLabels';
+import { findEffectiveCompletion, findOwnCompletion } from '../../utils/entries/planSteps';
 import { DayPlan } from './DayPlan';
 
 /** A family's interactive DayPlan for `day`, the data of `useToday`. */

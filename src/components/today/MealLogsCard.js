@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { sortMealLogs } from '../../utils/meals';
+import { sortMealLogs } from '../../utils/entries/meals';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DividedList } from '../DividedList';

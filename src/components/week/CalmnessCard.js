@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { formatAverage } from '../../utils/summaryTiles';
-import { getCalmnessTrend } from '../../utils/week';
+import { formatAverage } from '../../utils/progress/summaryTiles';
+import { getCalmnessTrend } from '../../utils/progress/week';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { SectionHeader } from '../SectionHeader';

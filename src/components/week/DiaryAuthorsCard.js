@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { getAuthorLabel } from '../../utils/authorLabels';
-import { formatAverage } from '../../utils/summaryTiles';
+import { getAuthorLabel } from '../../utils/entries/authorLabels';
+import { formatAverage } from '../../utils/progress/summaryTiles';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DividedList } from '../DividedList';

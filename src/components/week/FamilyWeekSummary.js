@@ -5,8 +5,8 @@ import {
   buildCalmnessTile,
   buildLevelIncreaseTile,
   buildPracticeTile,
-} from '../../utils/summaryTiles';
-import { getCalmnessTrend, isEmptyWeek } from '../../utils/week';
+} from '../../utils/progress/summaryTiles';
+import { getCalmnessTrend, isEmptyWeek } from '../../utils/progress/week';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';

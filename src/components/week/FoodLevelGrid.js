@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET_SIZE, colors, levelTones, spacing } from '../../constants/theme';
 import { formatWeekday } from '../../utils/dateLabels';
-import { describeDailyValues } from '../../utils/progressLabels';
+import { describeDailyValues } from '../../utils/progress/labels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { SectionHeader } from '../SectionHeader';

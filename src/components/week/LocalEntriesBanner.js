@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useLocalWrites } from '../../hooks/useOutbox';
-import { countLocalWeekEntries } from '../../utils/week';
+import { useLocalWrites } from '../../hooks/outbox/useOutbox';
+import { countLocalWeekEntries } from '../../utils/progress/week';
 import { Banner } from '../Banner';
 
 /** Says how many of this phone's entries the response of `weekQuery` does not include. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { tones } from '../../constants/theme';
 import { formatWeekday } from '../../utils/dateLabels';
-import { describeDailyValues } from '../../utils/progressLabels';
+import { describeDailyValues } from '../../utils/progress/labels';
 import { DailyLineChart } from '../DailyLineChart';
 
 /** Charts `scores`, one per day of `week`, on a `scale` of ScorePicker. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { describeLevelIncrease } from '../../utils/progressLabels';
+import { describeLevelIncrease } from '../../utils/progress/labels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DividedList } from '../DividedList';

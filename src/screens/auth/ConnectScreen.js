@@ -18,7 +18,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SubmitButton } from '../../components/SubmitButton';
 import { INVITE_CODE_LENGTH } from '../../constants/limits';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
-import { useRedeemInvite } from '../../hooks/useInvites';
+import { useRedeemInvite } from '../../hooks/account/useRedeemInvite';
 import { normalizeInviteCode } from '../../utils/codes';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { translateIssue } from '../../utils/validation';

@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { colors, spacing } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
-import { useSignInLink } from '../../hooks/useSignInLink';
+import { useSignInLink } from '../../hooks/account/useSignInLink';
 
 /** The distance from the email field to the bottom of the submit button, in password mode. */
 const KEYBOARD_OFFSET = 200;

@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useCaseload } from '../../hooks/useCaseload';
+import { useCaseload } from '../../hooks/patient/useCaseload';
 
 const STATUSES = ['active', 'invited', 'archived'];
 const STATUS_ICONS = { active: 'groups', invited: 'mail', archived: 'inventory-2' };

@@ -7,8 +7,8 @@ import { RejectedItemsBanner } from '../../components/outbox/RejectedItemsBanner
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList';
+import { useMessageThreads } from '../../hooks/messages/useMessageThreads';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useMessageThreads } from '../../hooks/useMessageThreads';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
 export function InboxScreen({ navigation }) {

@@ -10,9 +10,9 @@ import { PatientLoader } from '../../components/patient/PatientLoader';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../constants/theme';
-import { useCreateInvite, useProfileInvites } from '../../hooks/useProfileInvites';
+import { useCreateInvite, useProfileInvites } from '../../hooks/patient/useProfileInvites';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { canInviteMember } from '../../utils/invites';
+import { canInviteMember } from '../../utils/patient/invites';
 
 function getEmptyMessageKey(profile) {
   if (canInviteMember(profile)) {

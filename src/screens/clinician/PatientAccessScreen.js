@@ -6,7 +6,7 @@ import { PatientLoader } from '../../components/patient/PatientLoader';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { useProfile } from '../../hooks/useProfiles';
+import { useProfile } from '../../hooks/patient/useProfiles';
 
 export function PatientAccessScreen({ route }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { PatientForm } from '../../components/patient/PatientForm';
 import { PatientLoader } from '../../components/patient/PatientLoader';
 import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { useCreateProfile, useUpdateProfile } from '../../hooks/useProfiles';
+import { useCreateProfile, useUpdateProfile } from '../../hooks/patient/useProfiles';
 
 export function PatientFormScreen({ route }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { MessageThread } from '../../components/messages/MessageThread';
 import { ThreadReaders } from '../../components/messages/ThreadReaders';
 import { PatientLoader } from '../../components/patient/PatientLoader';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { getReplyHoursLabel } from '../../utils/messageLabels';
+import { getReplyHoursLabel } from '../../utils/messages/labels';
 
 export function ThreadScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../constants/theme';
 import { getTopicStyle } from '../../constants/topics';
-import { useResources } from '../../hooks/useResources';
+import { useResources } from '../../hooks/explore/useResources';
 
 const MAX_RELATED_RESOURCE_COUNT = 3;
 

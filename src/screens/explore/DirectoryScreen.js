@@ -4,7 +4,7 @@ import { ProviderDirectory } from '../../components/explore/ProviderDirectory';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useProviders } from '../../hooks/useProviders';
+import { useProviders } from '../../hooks/explore/useProviders';
 
 export function DirectoryScreen({ navigation }) {
   const { t } = useTranslation();

@@ -14,11 +14,11 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SubmitButton } from '../../components/SubmitButton';
+import { useDiaryForm } from '../../hooks/entries/useDiaryForm';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useDiaryForm } from '../../hooks/useDiaryForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatFullDate } from '../../utils/dateLabels';
-import { getDiaryKind } from '../../utils/diary';
+import { getDiaryKind } from '../../utils/entries/diary';
 import { joinDetails } from '../../utils/text';
 
 /** Writes or edits the user's own diary entry of `route.params.date`. */

@@ -10,9 +10,9 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { DaySteps } from '../../components/today/DaySteps';
 import { MealLogsCard } from '../../components/today/MealLogsCard';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
+import { useToday } from '../../hooks/entries/useToday';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useToday } from '../../hooks/useToday';
-import { shiftDate } from '../../utils/entryDates';
+import { shiftDate } from '../../utils/calendarDates';
 
 /** Records steps and meals for one of the last seven days: `route.params.date`, or yesterday. */
 export function EarlierDayScreen({ navigation, route }) {

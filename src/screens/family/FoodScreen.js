@@ -7,8 +7,8 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { useFoodProgress } from '../../hooks/useFoodProgress';
-import { describeFoodStatus } from '../../utils/progressLabels';
+import { useFoodProgress } from '../../hooks/progress/useFoodProgress';
+import { describeFoodStatus } from '../../utils/progress/labels';
 
 /** One food's progress, for a member or a clinician. */
 export function FoodScreen({ route }) {

@@ -8,10 +8,10 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
+import { useToday } from '../../hooks/entries/useToday';
+import { useHistory } from '../../hooks/progress/useHistory';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useHistory } from '../../hooks/useHistory';
-import { useToday } from '../../hooks/useToday';
-import { hasEntries } from '../../utils/history';
+import { hasEntries } from '../../utils/progress/history';
 
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SCORE_ICONS } from '../../constants/scores';
-import { getAuthorLabel } from '../../utils/authorLabels';
 import { formatFullDate } from '../../utils/dateLabels';
+import { getAuthorLabel } from '../../utils/entries/authorLabels';
 
 /** Shows `route.params.mealLog` to another caregiver or to a clinician. */
 export function MealDetailScreen({ navigation, route }) {

@@ -10,7 +10,6 @@ import { EntryDateChip } from '../../components/EntryDateChip';
 import { FormError } from '../../components/FormError';
 import { MealFoodsCard } from '../../components/meals/MealFoodsCard';
 import { MealPhotoField } from '../../components/meals/MealPhotoField';
-import { getMealFormValues, mealSchema } from '../../components/meals/mealSchema';
 import { NoteCard } from '../../components/NoteCard';
 import { ScorePicker } from '../../components/ScorePicker';
 import { Screen } from '../../components/Screen';
@@ -19,10 +18,11 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SubmitButton } from '../../components/SubmitButton';
 import { MEAL_TYPES } from '../../constants/meals';
-import { useEntryForm } from '../../hooks/useEntryForm';
-import { useMealFoods } from '../../hooks/useMealFoods';
-import { useMealLogActions } from '../../hooks/useMealLogs';
-import { useIsPickingPhoto } from '../../hooks/usePhotoPicker';
+import { useEntryForm } from '../../hooks/entries/useEntryForm';
+import { useMealFoods } from '../../hooks/entries/useMealFoods';
+import { useMealLogActions } from '../../hooks/entries/useMealLogs';
+import { useIsPickingPhoto } from '../../hooks/photos/usePhotoPicker';
+import { getMealFormValues, mealSchema } from '../../utils/entries/mealSchema';
 
 /**
  * Logs a meal on `route.params.date`, or edits and deletes `route.params.mealLog`.

@@ -5,7 +5,7 @@ import { ThreadReaders } from '../../components/messages/ThreadReaders';
 import { ThreadSwitcher } from '../../components/messages/ThreadSwitcher';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
-import { getReplyHoursLabel } from '../../utils/messageLabels';
+import { getReplyHoursLabel } from '../../utils/messages/labels';
 import { joinDetails } from '../../utils/text';
 
 export function MessagesScreen() {

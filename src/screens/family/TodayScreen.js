@@ -11,8 +11,8 @@ import { DaySteps } from '../../components/today/DaySteps';
 import { GreetingCard } from '../../components/today/GreetingCard';
 import { MealLogsCard } from '../../components/today/MealLogsCard';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
+import { useToday } from '../../hooks/entries/useToday';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useToday } from '../../hooks/useToday';
 
 export function TodayScreen({ navigation }) {
   const { t } = useTranslation();

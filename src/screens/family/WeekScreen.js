@@ -16,8 +16,8 @@ import {
 } from '../../components/week/WeekButtons';
 import { WeekFallback } from '../../components/week/WeekFallback';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
+import { useWeek } from '../../hooks/progress/useWeek';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useWeek } from '../../hooks/useWeek';
 import { formatWeekRange } from '../../utils/dateLabels';
 
 function ProfileWeek({ navigation, profile }) {

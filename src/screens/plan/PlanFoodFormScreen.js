@@ -13,7 +13,7 @@ import { TargetLevelCard } from '../../components/plan/TargetLevelCard';
 import { SafetyNote } from '../../components/today/SafetyNote';
 import { MAX_LEVEL } from '../../constants/levels';
 import { useDraftState, usePlanDraft } from '../../context/PlanDraftContext';
-import { useLoggedFoods, useSaveFood } from '../../hooks/usePlanFoods';
+import { useLoggedFoods, useSaveFood } from '../../hooks/plan/usePlanFoods';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { listSourceCandidates } from '../../utils/plan/chains';
 import { findFood } from '../../utils/plan/content';

@@ -12,7 +12,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useDraftState, usePlanDraft } from '../../context/PlanDraftContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { usePublishDraft } from '../../hooks/useDraftActions';
+import { usePublishDraft } from '../../hooks/plan/useDraftActions';
 import { getSaveStatus, listDraftChanges } from '../../services/planDraft/draftState';
 import { getErrorMessage } from '../../utils/errorMessages';
 

@@ -12,7 +12,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { EDITOR_STEP_KINDS, WEEKDAYS } from '../../constants/plans';
 import { useDraftState, usePlanDraft } from '../../context/PlanDraftContext';
 import { useServices } from '../../context/ServicesContext';
-import { useNewFoodForm } from '../../hooks/usePlanFoods';
+import { useNewFoodForm } from '../../hooks/plan/usePlanFoods';
 import { findFood } from '../../utils/plan/content';
 import { upsertStep } from '../../utils/plan/edits';
 import { stepSchema } from '../../utils/plan/schemas';

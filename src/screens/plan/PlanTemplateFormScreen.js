@@ -8,7 +8,7 @@ import { PlanFormLayout } from '../../components/plan/PlanFormLayout';
 import { TemplateTextFields } from '../../components/plan/TemplateTextFields';
 import { usePlanDraft } from '../../context/PlanDraftContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { useCreatePlanTemplate } from '../../hooks/usePlanTemplates';
+import { useCreatePlanTemplate } from '../../hooks/plan/usePlanTemplates';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { templateTextSchema } from '../../utils/plan/schemas';
 import { buildTemplate, getTemplateText } from '../../utils/plan/templates';

@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList';
-import { usePlanTemplates } from '../../hooks/usePlanTemplates';
+import { usePlanTemplates } from '../../hooks/plan/usePlanTemplates';
 import { formatItemCounts } from '../../utils/plan/labels';
 import { joinDetails } from '../../utils/text';
 

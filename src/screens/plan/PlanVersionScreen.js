@@ -6,8 +6,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { usePlanDraft } from '../../context/PlanDraftContext';
+import { usePublishedPlan } from '../../hooks/plan/usePlans';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { usePublishedPlan } from '../../hooks/usePlans';
 import { formatRelativeDate } from '../../utils/dateLabels';
 import { joinDetails } from '../../utils/text';
 

@@ -7,8 +7,8 @@ import { IconText } from '../../components/IconText';
 import { SettingsForm } from '../../components/settings/SettingsForm';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useSession } from '../../context/SessionContext';
-import { useUpdateAccount } from '../../hooks/useAccount';
-import { useSettingsForm } from '../../hooks/useSettingsForm';
+import { useUpdateAccount } from '../../hooks/account/useAccount';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { createRequiredTextSchema, createTextSchema } from '../../utils/validation';
 
 const SCHEMAS_BY_ROLE = {
@@ -22,7 +22,7 @@ const SCHEMAS_BY_ROLE = {
 export function AccountNameScreen() {
   const { t } = useTranslation();
   const { user } = useSession();
-  const { form, submitForm } = useSettingsForm({
+  const { form, submitForm } = useRequestForm({
     schema: SCHEMAS_BY_ROLE[user.role],
     defaultValues: { name: user.name ?? '', title: user.title ?? '' },
     saveValues: useUpdateAccount().mutateAsync,

@@ -15,7 +15,7 @@ import { InfoCard } from '../../components/settings/InfoCard';
 import { SettingsCard } from '../../components/settings/SettingsCard';
 import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { useOutboxItems } from '../../hooks/useOutbox';
+import { useOutboxItems } from '../../hooks/outbox/useOutbox';
 import { getErrorMessage } from '../../utils/errorMessages';
 
 export function DeleteAccountScreen({ navigation }) {

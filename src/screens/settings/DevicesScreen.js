@@ -7,8 +7,8 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList';
 import { SessionCard } from '../../components/settings/SessionCard';
 import { SignOutDialog } from '../../components/settings/SignOutDialog';
-import { useRevokeSession, useSessions } from '../../hooks/useSessions';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useRevokeSession, useSessions } from '../../hooks/account/useSessions';
+import { useSignOut } from '../../hooks/account/useSignOut';
 
 export function DevicesScreen() {
   const { t } = useTranslation();

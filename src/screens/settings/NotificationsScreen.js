@@ -15,7 +15,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { spacing } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
-import { useNotificationSettings } from '../../hooks/useNotificationSettings';
+import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
 import { usePreference } from '../../hooks/usePreference';
 import { HAS_PUSH_TOKEN_PREFERENCE } from '../../services/notifications/pushRegistration';
 

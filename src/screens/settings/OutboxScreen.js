@@ -6,7 +6,7 @@ import { OutboxItemCard } from '../../components/outbox/OutboxItemCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { screenContentStyle } from '../../components/ScreenScrollView';
-import { useOutboxItems } from '../../hooks/useOutbox';
+import { useOutboxItems } from '../../hooks/outbox/useOutbox';
 
 export function OutboxScreen() {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { EmailCodeCard } from '../../components/settings/EmailCodeCard';
 import { SettingsForm } from '../../components/settings/SettingsForm';
 import { MIN_PASSWORD_LENGTH } from '../../constants/limits';
 import { useSession } from '../../context/SessionContext';
-import { usePasswordForm } from '../../hooks/usePasswordForm';
+import { usePasswordForm } from '../../hooks/account/usePasswordForm';
 
 export function PasswordScreen() {
   const { t } = useTranslation();

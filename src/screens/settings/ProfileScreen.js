@@ -9,7 +9,7 @@ import { IdentityCard } from '../../components/settings/IdentityCard';
 import { SettingsMenu } from '../../components/settings/SettingsMenu';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { useSession } from '../../context/SessionContext';
-import { useMe } from '../../hooks/useAccount';
+import { useMe } from '../../hooks/account/useAccount';
 
 /** A tab for families and clinicians, and a pushed screen for an account with no active profile. */
 export function ProfileScreen() {

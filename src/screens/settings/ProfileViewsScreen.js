@@ -6,7 +6,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList';
 import { ProfileViewsCard } from '../../components/settings/ProfileViewsCard';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
-import { useProfileViews } from '../../hooks/usePrivacy';
+import { useProfileViews } from '../../hooks/account/usePrivacy';
 
 export function ProfileViewsScreen({ navigation }) {
   const { t } = useTranslation();

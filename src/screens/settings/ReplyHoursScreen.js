@@ -7,8 +7,8 @@ import { IconText } from '../../components/IconText';
 import { SettingsForm } from '../../components/settings/SettingsForm';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useSession } from '../../context/SessionContext';
-import { useUpdateClinic } from '../../hooks/useAccount';
-import { useSettingsForm } from '../../hooks/useSettingsForm';
+import { useUpdateClinic } from '../../hooks/account/useAccount';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { createTextSchema } from '../../utils/validation';
 
 const replyHoursSchema = z.object({ replyHours: createTextSchema(MAX_NAME_LENGTH) });
@@ -16,7 +16,7 @@ const replyHoursSchema = z.object({ replyHours: createTextSchema(MAX_NAME_LENGTH
 export function ReplyHoursScreen() {
   const { t } = useTranslation();
   const { clinic } = useSession().user;
-  const { form, submitForm } = useSettingsForm({
+  const { form, submitForm } = useRequestForm({
     schema: replyHoursSchema,
     defaultValues: { replyHours: clinic.replyHours ?? '' },
     saveValues: useUpdateClinic().mutateAsync,

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
-import { html } from '../html';
 import { joinDetails } from '../text';
+import { html } from './html';
 import { buildReportTiles, formatReportDate, formatReportPeriod } from './labels';
 import {
   renderFoodsSection,

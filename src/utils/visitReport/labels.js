@@ -7,7 +7,7 @@ import {
   buildDiaryTile,
   buildPracticeTile,
   formatAverage,
-} from '../summaryTiles';
+} from '../progress/summaryTiles';
 import { normalizeName } from '../text';
 
 /** "Jan 13, 2027". A report is filed in a record, so its dates always have the year. */

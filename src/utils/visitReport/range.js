@@ -1,5 +1,5 @@
 import { MAX_REPORT_DAYS } from '../../constants/limits';
-import { shiftDate } from '../entryDates';
+import { shiftDate } from '../calendarDates';
 
 function clampDate(date, minDate, maxDate) {
   if (date < minDate) {

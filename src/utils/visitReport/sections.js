@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 
 import { LEVELS } from '../../constants/levels';
-import { getAuthorLabel } from '../authorLabels';
-import { html } from '../html';
-import { formatAverage } from '../summaryTiles';
+import { getAuthorLabel } from '../entries/authorLabels';
+import { formatAverage } from '../progress/summaryTiles';
 import { joinDetails } from '../text';
 import { getFoodCategory, sortReportFoods } from './foods';
+import { html } from './html';
 import { describeCalmness, describeDiary, formatReportDate } from './labels';
 
 /** `widthPercentByColumn` is keyed by the strings of `report.columns`; a row is a list of cells. */

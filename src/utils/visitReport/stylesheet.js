@@ -1,5 +1,5 @@
 import { colors, levelTones, tones } from '../../constants/theme';
-import { html, quoteCssString } from '../html';
+import { html, quoteCssString } from './html';
 
 function buildToneRule(className, { color, containerColor }) {
   return `.${className} { color: ${color}; background: ${containerColor}; }`;

@@ -4,8 +4,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { createActiveProfile, createClinician } from '../../support/factories';
 import { pickDateTime, pressButton, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { buildVisitReport } from '../../support/reportFixtures';
 import { createTestServer, listRequests } from '../../support/testServer';
+import { buildVisitReport } from '../../support/visitReportFactories';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

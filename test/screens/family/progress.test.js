@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { shiftDate } from '../../../src/utils/calendarDates';
 import { getDeviceDate } from '../../../src/utils/deviceTime';
-import { shiftDate } from '../../../src/utils/entryDates';
 import {
   createCompletion,
   createFamilyUser,

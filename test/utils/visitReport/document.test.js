@@ -6,7 +6,7 @@ import {
   buildReportNote,
   buildReportPractice,
   buildVisitReport,
-} from '../../support/reportFixtures';
+} from '../../support/visitReportFactories';
 
 const MARKUP = '<u title="x">Mac & cheese</u>';
 const ESCAPED_MARKUP = '&lt;u title=&quot;x&quot;&gt;Mac &amp; cheese&lt;/u&gt;';

@@ -1,5 +1,5 @@
 import { buildReportFileName } from '../../../src/utils/visitReport/labels';
-import { buildVisitReport } from '../../support/reportFixtures';
+import { buildVisitReport } from '../../support/visitReportFactories';
 
 describe('buildReportFileName', () => {
   it.each([

@@ -4,7 +4,7 @@ import {
   buildEmptyVisitReport,
   buildReportFood,
   buildVisitReport,
-} from '../../support/reportFixtures';
+} from '../../support/visitReportFactories';
 
 describe('buildReportParagraph', () => {
   it('states the source, period and figures, and omits safe foods and notes', () => {

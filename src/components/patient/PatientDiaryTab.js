@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDiaryEntries } from '../../hooks/entries/useDiary';
+import { formatDayHeading } from '../../utils/dateLabels';
+import { getAuthorLabel } from '../../utils/entries/authorLabels';
+import { groupEntriesByDate } from '../../utils/entries/diary';
+import { Card } from '../Card';
+import { DiaryEntryRow } from '../diary/DiaryEntryRow';
+import { DividedList } from '../DividedList';
+import { EmptyState } from '../EmptyState';
+import { ScreenList } from '../ScreenList';
+import { SectionHeader } from '../SectionHeader';
+
+function DiaryDayCard({ day, members }) {
+  return (
+    <Card>
+      <SectionHeader title={formatDayHeading(day.date)} />
+      <DividedList>
+        {day.entries.map((entry) => (
+          <DiaryEntryRow
+            key={entry.id}
+            entry={entry}
+            authorLabel={getAuthorLabel(entry, members)}
+          />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}
+
+export function PatientDiaryTab({ profile }) {
+  const { t } = useTranslation();
+  const query = useDiaryEntries(profile.id);
+  const entries = query.data?.pages.flatMap((page) => page.items) ?? [];
+
+  return (
+    <ScreenList
+      tabIndex={0}
+      query={query}
+      data={groupEntriesByDate(entries)}
+      keyExtractor={(day) => day.date}
+      renderItem={({ item: day }) => <DiaryDayCard day={day} members={profile.members} />}
+      errorTitle={t('diary.loadError')}
+      emptyState={
+        <EmptyState
+          icon="edit-note"
+          tone="secondary"
+          title={t('diary.empty.title')}
+          message={t('diary.empty.message')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { listDiaryEntries } from '../../api/diary';
+import { useActiveProfile } from '../../context/ActiveProfileContext';
+import { useApiClient } from '../../context/SessionContext';
+import { getProfileQueryKey } from '../../services/cache/queryKeys';
+import { getDiaryKind } from '../../utils/entries/diary';
+import { useRecordActions } from '../outbox/useRecordActions';
+
+/** The infinite query of GET /diary, which has every author's entries for the care team. */
+export function useDiaryEntries(profileId) {
+  const client = useApiClient();
+  return useInfiniteQuery({
+    queryKey: getProfileQueryKey(profileId, 'diary'),
+    queryFn: ({ pageParam: cursor }) => listDiaryEntries(client, { profileId, cursor }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+/** `saveDiaryEntry` works offline, resolves after the disk write and rejects when that fails. */
+export function useDiaryActions() {
+  const { profiles } = useActiveProfile();
+  const { saveRecord } = useRecordActions('diaryEntry');
+
+  /** `existingEntry` is the user's own entry of the same `date`. */
+  function saveDiaryEntry({ profileId, date, score, tags, note }, existingEntry) {
+    const profile = profiles.find(({ id }) => id === profileId);
+    // `kind` only labels the pending entry; the server sets the stored one.
+    const kind = getDiaryKind(profile?.subjectType);
+    const fields = { profileId, date, kind, score, tags, note: note?.trim() || null };
+    return saveRecord(fields, existingEntry);
+  }
+
+  return { saveDiaryEntry };
+}

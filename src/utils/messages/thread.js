@@ -1,0 +1,42 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { mergeRecords } from '../outbox/mergeRecords';
+
+/**
+ * Returns a thread oldest first: the loaded `pages`, then this phone's later messages. An
+ * acknowledged message is kept until the pages reach its `sequence`. The query's `dataUpdatedAt`
+ * cannot decide that, because loading an older page also advances it.
+ */
+export function mergeMessages(pages, localWrites) {
+  const serverMessages = pages.flatMap((page) => page.items).reverse();
+  const lastSequence = serverMessages.at(-1)?.sequence ?? 0;
+  const laterWrites = localWrites.filter(
+    ({ status, record }) => status !== 'acknowledged' || record.sequence > lastSequence,
+  );
+  return mergeRecords(serverMessages, laterWrites, 'message');
+}
+
+export function listUnreadMessages(messages, { userId, lastReadSequence }) {
+  return messages.filter(
+    ({ senderId, sequence }) => senderId !== userId && sequence > lastReadSequence,
+  );
+}
+
+/** Turns `messages`, oldest first, into the rows of an inverted list. */
+export function buildMessageRows(messages, firstUnreadId) {
+  const rows = messages.map((message, index) => {
+    const previous = messages[index - 1];
+    const isFirstOfDay = !previous || !isSameDay(previous.recordedAt, message.recordedAt);
+    const isFirstUnread = message.id === firstUnreadId;
+    const isNewSender =
+      previous?.senderId !== message.senderId || previous.senderRole !== message.senderRole;
+    return {
+      id: message.id,
+      message,
+      isFirstOfDay,
+      isFirstUnread,
+      hasSenderLabel: isFirstOfDay || isFirstUnread || isNewSender,
+    };
+  });
+  return rows.reverse();
+}
