@@ -34,6 +34,15 @@ module.exports = [
               message: "Import 'date-fns/<function>': Metro does not tree-shake.",
             },
             { name: '@expo/vector-icons', message: 'The index module bundles every icon font.' },
+            {
+              name: 'zod',
+              message: "Import 'zod/v3': the other entry points bundle every locale.",
+            },
+            {
+              name: 'react-native-paper',
+              importNames: ['MD3LightTheme'],
+              message: 'Import DefaultTheme, its alias: this name bundles every Paper component.',
+            },
             { name: 'react-native', importNames: ['Alert'], message: 'Use ConfirmDialog.' },
           ],
           patterns: ['**/dev/*', '**/test/*'],
@@ -54,7 +63,7 @@ module.exports = [
   },
   { files: ['test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['e2e/**', 'scripts/**', '**/*.config.js'],
+    files: ['bench/**', 'e2e/**', 'scripts/**', '**/*.config.js'],
     languageOptions: { globals: globals.node },
   },
 ];

@@ -1,4 +1,4 @@
-import { MD3LightTheme, configureFonts } from 'react-native-paper';
+import { DefaultTheme, configureFonts } from 'react-native-paper';
 
 export const colors = {
   backgroundGradient: ['#FFD3DB', '#E9E8FB', '#CDF5D5'],
@@ -79,12 +79,12 @@ export const typography = {
 };
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({
     config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     primaryContainer: colors.primaryContainer,
     secondary: colors.secondary,

@@ -1,28 +1,33 @@
 import { t } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-/** Returns zod parameters that translate `key` when validation fails. */
+// Schemas translate their messages when their module loads.
+import '../locales';
+
+/** Returns zod parameters that report the string `key` when validation fails. */
 export function translateIssue(key, options) {
-  return { error: () => t(key, options) };
+  return { message: t(key, options) };
+}
+
+function limitLength(schema, maxLength) {
+  return schema.refine(
+    (text) => text.length <= maxLength,
+    (text) => translateIssue('common.tooLong', { maxLength, count: text.length - maxLength }),
+  );
 }
 
 /** Trimmed text of at most `maxLength` characters, which may be empty. */
 export function createTextSchema(maxLength) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, {
-      error: ({ input }) => t('common.tooLong', { maxLength, count: input.length - maxLength }),
-    });
+  return limitLength(z.string().trim(), maxLength);
 }
 
 /** Like `createTextSchema`, and reports the string `emptyMessageKey` for empty text. */
 export function createRequiredTextSchema(maxLength, emptyMessageKey) {
-  return createTextSchema(maxLength).min(1, translateIssue(emptyMessageKey));
+  return limitLength(z.string().trim().min(1, translateIssue(emptyMessageKey)), maxLength);
 }
 
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .pipe(z.email(translateIssue('auth.invalidEmail')));
+  .email(translateIssue('auth.invalidEmail'));

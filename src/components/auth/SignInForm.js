@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_PASSWORD_LENGTH } from '../../constants/limits';
 import { spacing } from '../../constants/theme';

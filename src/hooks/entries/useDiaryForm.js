@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_TAGS_PER_ENTRY, MAX_NOTE_LENGTH } from '../../constants/limits';
 import { canSaveToTarget, getEntryVersion, resolveSaveTarget } from '../../utils/entries/diary';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getErrorCode } from '../../api/errors';
 import { CodeInput } from '../../components/auth/CodeInput';

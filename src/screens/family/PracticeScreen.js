@@ -1,6 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';

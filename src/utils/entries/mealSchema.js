@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_FOODS_PER_MEAL, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
 import { MEAL_TYPES } from '../../constants/meals';

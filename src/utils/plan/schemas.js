@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_ROUTINE_LENGTH } from '../../constants/limits';
 import { EDITOR_FOOD_CATEGORIES, EDITOR_STEP_KINDS } from '../../constants/plans';
@@ -9,10 +9,10 @@ import { findFoodByName } from './content';
 
 export const routineTextSchema = createTextSchema(MAX_ROUTINE_LENGTH);
 
-const foodNameSchema = createRequiredTextSchema(
-  MAX_NAME_LENGTH,
-  'plan.foodForm.emptyName',
-).overwrite(collapseWhitespace);
+const foodNameSchema = z.preprocess(
+  collapseWhitespace,
+  createRequiredTextSchema(MAX_NAME_LENGTH, 'plan.foodForm.emptyName'),
+);
 
 const stepTextSchema = z.object({
   title: createRequiredTextSchema(MAX_NAME_LENGTH, 'plan.problems.step_title_missing'),
