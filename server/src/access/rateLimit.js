@@ -37,24 +37,29 @@ export function createRateLimit({ db, trustedProxyCount }, name) {
   const addressLimiter = createLimiter(db, `${name}.address`, ADDRESS_LIMIT);
   const accountLimiter = createLimiter(db, `${name}.account`, ACCOUNT_LIMIT);
 
-  /**
-   * Counts one attempt by `account` (an email address or user id), or throws a 429 ApiError. To
-   * limit only failures, call `refundAttempt` after a success; counting after a failure instead
-   * would let parallel requests exceed the limit.
-   */
+  /** Counts one attempt by `account` (an email address or user id), or throws a 429 ApiError. */
   async function consumeAttempt(context, account) {
     // Hashed, so that the table holds no email address.
     const accountKey = computeSha256(account);
     const addressKey = computeSha256(getClientAddress(context, trustedProxyCount));
     await consumePoint(addressLimiter, addressKey);
     await consumePoint(accountLimiter, accountKey);
-
-    async function refundAttempt() {
-      await Promise.all([addressLimiter.reward(addressKey), accountLimiter.reward(accountKey)]);
-    }
-
-    return { refundAttempt };
+    return {
+      refundAddressAttempt: () => addressLimiter.reward(addressKey),
+      refundAccountAttempt: () => accountLimiter.reward(accountKey),
+    };
   }
 
-  return { consumeAttempt };
+  /**
+   * Resolves to the result of `runAttempt`, which counts only when it throws. The attempt is
+   * counted first and refunded on success, or parallel requests could exceed the limit.
+   */
+  async function limitFailures(context, account, runAttempt) {
+    const { refundAddressAttempt, refundAccountAttempt } = await consumeAttempt(context, account);
+    const result = await runAttempt();
+    await Promise.all([refundAddressAttempt(), refundAccountAttempt()]);
+    return result;
+  }
+
+  return { consumeAttempt, limitFailures };
 }

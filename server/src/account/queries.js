@@ -21,6 +21,11 @@ export async function getUser(db, userId) {
   return user;
 }
 
+export async function findUserByEmail(db, email) {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  return user;
+}
+
 export async function updateUser(db, userId, changes) {
   await db.update(users).set(changes).where(eq(users.id, userId));
 }

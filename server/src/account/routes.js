@@ -1,18 +1,18 @@
 import { createRoute, OpenAPIHono } from '@hono/zod-openapi';
-import { addMinutes } from 'date-fns/addMinutes';
 import { createRateLimit } from '../access/rateLimit.js';
 import { requireRole } from '../access/requireRole.js';
-import { authenticateByPassword } from '../auth/credentials.js';
 import { hashSecret } from '../auth/secrets.js';
-import { consumeSignInCode } from '../auth/signInCodes.js';
-import { ApiError } from '../common/apiError.js';
 import { hasChanges } from '../common/changes.js';
 import { describeErrors, describeJsonBody, describeJsonResponse } from '../common/openApi.js';
 import { listCareTeamProfileIds, listMemberProfiles } from '../profiles/queries.js';
 import { deleteUser, getUser, replacePassword, updateUser } from './queries.js';
+import {
+  RECENT_SIGN_IN_MINUTES,
+  requireCurrentPassword,
+  requireRecentSignIn,
+  requireSignInCode,
+} from './reauthentication.js';
 import { accountSchema, accountUpdateSchema, passwordUpdateSchema } from './schemas.js';
-
-const RECENT_SIGN_IN_MINUTES = 10;
 
 const getAccountRoute = createRoute({
   operationId: 'getAccount',
@@ -67,16 +67,9 @@ const deleteAccountRoute = createRoute({
   },
 });
 
-function requireRecentSignIn(session, now) {
-  if (now > addMinutes(session.createdAt, RECENT_SIGN_IN_MINUTES)) {
-    const message = `currentPassword, code or a sign-in in the last ${RECENT_SIGN_IN_MINUTES} minutes is required`;
-    throw new ApiError(403, 'reauthentication_required', message);
-  }
-}
-
 export function createAccountRoutes({ db, clock, realtime, trustedProxyCount }) {
   const routes = new OpenAPIHono();
-  const passwordLimit = createRateLimit({ db, trustedProxyCount }, 'currentPassword');
+  const failureLimit = createRateLimit({ db, trustedProxyCount }, 'reauthentication');
 
   async function getAccount(caller) {
     const [user, profiles, careTeamProfileIds] = await Promise.all([
@@ -85,25 +78,6 @@ export function createAccountRoutes({ db, clock, realtime, trustedProxyCount }) 
       caller.role === 'clinician' ? listCareTeamProfileIds(db, caller.id) : [],
     ]);
     return { user, profiles, careTeamProfileIds };
-  }
-
-  async function requireCurrentPassword(context, password) {
-    const { email } = context.var.user;
-    const { refundAttempt } = await passwordLimit.consumeAttempt(context, email);
-    if (!(await authenticateByPassword(db, { email, password }))) {
-      // Not 401, which the app treats as an ended session.
-      throw new ApiError(403, 'incorrect_password', 'currentPassword is incorrect');
-    }
-    await refundAttempt();
-  }
-
-  async function requireSignInCode(context, code) {
-    const { email } = context.var.user;
-    const { refundAttempt } = await passwordLimit.consumeAttempt(context, email);
-    if (!(await consumeSignInCode(db, { email, code, now: clock.now() }))) {
-      throw new ApiError(403, 'incorrect_code', 'code is incorrect, expired or already used');
-    }
-    await refundAttempt();
   }
 
   routes.openapi(getAccountRoute, async (context) => {
@@ -126,12 +100,19 @@ export function createAccountRoutes({ db, clock, realtime, trustedProxyCount }) 
   routes.openapi(setPasswordRoute, async (context) => {
     const { user, session } = context.var;
     const { password, currentPassword, code } = context.req.valid('json');
+    const { email } = user;
+    const now = clock.now();
+
     if (currentPassword) {
-      await requireCurrentPassword(context, currentPassword);
+      await failureLimit.limitFailures(context, email, () =>
+        requireCurrentPassword(db, { email, password: currentPassword }),
+      );
     } else if (code) {
-      await requireSignInCode(context, code);
+      await failureLimit.limitFailures(context, email, () =>
+        requireSignInCode(db, { email, code, now }),
+      );
     } else {
-      requireRecentSignIn(session, clock.now());
+      requireRecentSignIn(session, now);
     }
 
     const deletedSessionIds = await replacePassword(db, {

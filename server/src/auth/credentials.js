@@ -1,13 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { findUserByEmail } from '../account/queries.js';
 import { ApiError } from '../common/apiError.js';
 import { users } from '../db/schema/index.js';
 import { verifySecret } from './secrets.js';
 import { consumeSignInCode } from './signInCodes.js';
-
-async function findUserByEmail(db, email) {
-  const [user] = await db.select().from(users).where(eq(users.email, email));
-  return user;
-}
 
 /** The first proof of a mailbox creates its family account. */
 async function authenticateByCode(db, { email, code, now }) {

@@ -55,13 +55,14 @@ export function createAuthRoutes({ db, clock, mailer, publicUrl, trustedProxyCou
 
   routes.openapi(requestSignInRoute, async (context) => {
     const { email } = context.req.valid('json');
-    const { refundAttempt } = await requestLimit.consumeAttempt(context, email);
+    const { refundAccountAttempt } = await requestLimit.consumeAttempt(context, email);
 
     const code = await issueSignInCode(db, { email, now: clock.now() });
     try {
       await mailer.sendMail(buildSignInMail({ email, code, publicUrl }));
     } catch (cause) {
-      await refundAttempt();
+      // The IP address keeps its count, because a caller can choose a recipient that SMTP rejects.
+      await refundAccountAttempt();
       throw new ApiError(503, 'mail_unavailable', 'the SMTP server did not accept the mail', {
         cause,
       });
@@ -74,9 +75,9 @@ export function createAuthRoutes({ db, clock, mailer, publicUrl, trustedProxyCou
     const failureLimit = code ? codeLimit : passwordLimit;
     const now = clock.now();
 
-    const { refundAttempt } = await failureLimit.consumeAttempt(context, email);
-    const user = await authenticateUser(db, { email, code, password, now });
-    await refundAttempt();
+    const user = await failureLimit.limitFailures(context, email, () =>
+      authenticateUser(db, { email, code, password, now }),
+    );
 
     const token = await createSession(db, { user, deviceName, now });
     return context.json({ token, user: await getUser(db, user.id) }, 200);

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { sql } from 'drizzle-orm';
 import { idSchema, ignoreEmptyString, timestampSchema } from './fields.js';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from './limits.js';
 
@@ -51,4 +52,9 @@ export const creationPageQuerySchema = createPageQuerySchema(
 
 export function getCreationSortKey({ createdAt, id }) {
   return { createdAt, id };
+}
+
+/** Matches the rows of `table` that follow a getCreationSortKey `cursor`, newest first. */
+export function matchCreatedBefore(table, cursor) {
+  return cursor && sql`(${table.createdAt}, ${table.id}) < (${cursor.createdAt}, ${cursor.id})`;
 }

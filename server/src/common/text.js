@@ -2,6 +2,9 @@
 // Japanese dakuten, distinguish words.
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 
+/** Orders names alphabetically, whatever the locale of the process is. */
+export const compareNames = new Intl.Collator('en', { sensitivity: 'base', numeric: true }).compare;
+
 /** Returns a comparison key that ignores case, accents, apostrophe style and extra spaces. */
 export function normalizeText(text) {
   return text

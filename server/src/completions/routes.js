@@ -12,13 +12,13 @@ import { completionRequestSchema, completionSchema } from './schemas.js';
 import { saveCompletion, undoCompletion } from './writer.js';
 
 const saveCompletionRoute = createRoute({
-  method: 'post',
-  path: '/completions',
   operationId: 'saveCompletion',
   summary: "Create or edit the caller's completion of a step series on a date",
   description:
     'When the caller already has one under another id, the response keeps that id, and either ' +
     'id can edit or undo it. Completing a step again after an undo needs a new id.',
+  method: 'post',
+  path: '/completions',
   request: { body: describeJsonBody(completionRequestSchema) },
   responses: {
     200: describeJsonResponse(completionSchema, 'The stored completion, after an edit or a repeat'),
@@ -28,10 +28,10 @@ const saveCompletionRoute = createRoute({
 });
 
 const deleteCompletionRoute = createRoute({
-  method: 'delete',
-  path: '/completions/{id}',
   operationId: 'deleteCompletion',
   summary: "Undo the caller's completion",
+  method: 'delete',
+  path: '/completions/{id}',
   request: { params: idParamsSchema },
   responses: {
     204: { description: 'The id is undone, also for writes that arrive later' },

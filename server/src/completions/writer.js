@@ -1,20 +1,14 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { ApiError } from '../common/apiError.js';
-import { completionAliases, completions, planSteps, users } from '../db/schema/index.js';
+import { completionAliases, completions, planSteps } from '../db/schema/index.js';
 import { requireOwnEntry } from '../entries/authorship.js';
 import { isEdit } from '../entries/edits.js';
 import { findTombstone, insertTombstone } from '../entries/tombstones.js';
 import { listPublishedSteps } from '../plans/queries.js';
+import { lockCaller } from '../profiles/locks.js';
 import { findRowByClientId, findRowBySeriesAndDate } from './queries.js';
 
-/** Serializes the completion writes of one member, from any device, until the commit. */
-async function lockAuthor(transaction, user) {
-  await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, user.id))
-    .for('no key update');
-}
+// Each write locks its author, which serializes one member's writes from several devices.
 
 async function buildRow(transaction, { user, request, now }) {
   const { profileId, stepId, state, levelReached = null, note = null } = request;
@@ -79,7 +73,7 @@ async function insertRow(transaction, row) {
  */
 export function saveCompletion(db, { user, request, now }) {
   return db.transaction(async (transaction) => {
-    await lockAuthor(transaction, user);
+    await lockCaller(transaction, user.id);
     const row = await buildRow(transaction, { user, request, now });
 
     const rowWithSameId = await findRowByClientId(transaction, row.id);
@@ -110,7 +104,7 @@ export function saveCompletion(db, { user, request, now }) {
 /** Undoes the completion of `user` whose id or alias is `clientId`, even before it arrives. */
 export function undoCompletion(db, { user, clientId, now }) {
   return db.transaction(async (transaction) => {
-    await lockAuthor(transaction, user);
+    await lockCaller(transaction, user.id);
     const row = await findRowByClientId(transaction, clientId);
     if (!row) {
       await insertTombstone(transaction, { userId: user.id, entryId: clientId, deletedAt: now });

@@ -1,4 +1,5 @@
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { buildPage } from '../common/pagination.js';
 import { diaryEntries, users } from '../db/schema/index.js';
 import { matchProfileRange } from '../progress/placeholders.js';
 
@@ -41,13 +42,14 @@ export function createDiaryQueries(db) {
     return rangeQuery.execute({ profileId, authorId, startDate, endDate });
   }
 
-  function listEntries({ profileId, authorId, cursor, rowCount }) {
+  async function listEntries({ profileId, authorId, cursor, limit }) {
     const isAfterCursor =
       cursor && sql`(${diaryEntries.date}, ${diaryEntries.id}) < (${cursor.date}, ${cursor.id})`;
-    return selectEntries(
+    const rows = await selectEntries(
       db,
       and(eq(diaryEntries.profileId, profileId), matchAuthor(authorId), isAfterCursor),
-    ).limit(rowCount);
+    ).limit(limit + 1);
+    return buildPage(rows, limit, ({ date, id }) => ({ date, id }));
   }
 
   async function findEntry({ profileId, authorId, date }) {

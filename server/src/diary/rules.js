@@ -1,5 +1,4 @@
 import { ApiError } from '../common/apiError.js';
-import { computeAverage } from '../progress/aggregates.js';
 
 const KIND_BY_SUBJECT_TYPE = { dependent: 'caregiverStress', self: 'selfMood' };
 
@@ -31,16 +30,4 @@ export function requireSameDayEdit(date, recordedAt) {
 export function selectComparableEntries(entries, profile) {
   const kind = entries[0]?.kind ?? getDiaryKind(profile);
   return { kind, entries: entries.filter((entry) => entry.kind === kind) };
-}
-
-export function summarizeDiary({ kind, entries }) {
-  const average = computeAverage(entries.map((entry) => entry.score));
-  return { kind, average, entryCount: entries.length };
-}
-
-/** `entries` are one author's, and not empty. */
-export function summarizeAuthor(entries) {
-  const [{ kind, createdBy, authorName }] = entries;
-  const { average, entryCount } = summarizeDiary({ kind, entries });
-  return { authorId: createdBy, authorName, average, entryCount };
 }

@@ -27,7 +27,7 @@ export const diaryEntryRequestSchema = entryRequestSchema
 
 export const diaryParamsSchema = z.object({ date: dateSchema });
 
-export const diaryQuerySchema = createPageQuerySchema(
+export const diaryPageQuerySchema = createPageQuerySchema(
   z.object({ date: dateSchema, id: idSchema }),
 ).extend({ profileId: idSchema });
 

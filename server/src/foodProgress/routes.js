@@ -9,16 +9,16 @@ import { listDailyLevels, listFoodProgress, listRecentOffers } from './queries.j
 import {
   foodDetailSchema,
   foodProgressPageSchema,
-  foodProgressQuerySchema,
+  foodProgressPageQuerySchema,
   RECENT_PERIOD_DAYS,
 } from './schemas.js';
 
 const listFoodProgressRoute = createRoute({
   operationId: 'listFoodProgress',
+  summary: 'List the foods of the active plan and every offered food, with their levels',
   method: 'get',
   path: '/food-progress',
-  summary: 'List the foods of the active plan and every offered food, with their levels',
-  request: { query: foodProgressQuerySchema },
+  request: { query: foodProgressPageQuerySchema },
   responses: {
     200: describeJsonResponse(
       foodProgressPageSchema,
@@ -30,9 +30,9 @@ const listFoodProgressRoute = createRoute({
 
 const getFoodProgressRoute = createRoute({
   operationId: 'getFoodProgress',
+  summary: 'Get one food with its levels over time, its chain and its recent offers',
   method: 'get',
   path: '/food-progress/{id}',
-  summary: 'Get one food with its levels over time, its chain and its recent offers',
   request: { params: idParamsSchema, query: profileQuerySchema },
   responses: {
     200: describeJsonResponse(foodDetailSchema, 'The food'),

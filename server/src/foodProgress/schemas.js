@@ -1,14 +1,14 @@
 import { z } from '@hono/zod-openapi';
 import { dateSchema, idSchema, levelSchema } from '../common/fields.js';
 import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
-import { mealTypeEnum } from '../db/schema/index.js';
+import { mealTypeSchema } from '../mealLogs/schemas.js';
 import { categorizedFoodSchema, countSchema } from '../progress/schemas.js';
 
 export const RECENT_PERIOD_DAYS = 14;
 export const MAX_CHART_DAYS = 366;
 export const RECENT_OFFER_COUNT = 20;
 
-export const foodProgressQuerySchema = createPageQuerySchema(idSchema).extend({
+export const foodProgressPageQuerySchema = createPageQuerySchema(idSchema).extend({
   profileId: idSchema,
 });
 
@@ -32,7 +32,7 @@ const foodOfferSchema = z
     entryId: idSchema.describe('The id of the meal log or the completion'),
     date: dateSchema,
     level: levelSchema,
-    mealType: z.enum(mealTypeEnum.enumValues).nullable(),
+    mealType: mealTypeSchema.nullable(),
     stepTitle: z.string().nullable(),
     note: z.string().nullable(),
   })

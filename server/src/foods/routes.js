@@ -16,10 +16,10 @@ import {
 } from './schemas.js';
 
 const listFoodsRoute = createRoute({
-  method: 'get',
-  path: '/foods',
   operationId: 'listFoods',
   summary: "List a profile's foods alphabetically, including those that the family typed",
+  method: 'get',
+  path: '/foods',
   request: { query: foodListQuerySchema },
   responses: {
     200: describeJsonResponse(foodPageSchema, 'A page of foods'),
@@ -28,10 +28,10 @@ const listFoodsRoute = createRoute({
 });
 
 const createFoodRoute = createRoute({
-  method: 'post',
-  path: '/foods',
   operationId: 'createFood',
   summary: 'Find or create a food by name, ignoring case, accents and extra spaces',
+  method: 'post',
+  path: '/foods',
   request: { body: describeJsonBody(createFoodRequestSchema) },
   responses: {
     200: describeJsonResponse(foodSchema, 'The existing food of that name'),
@@ -41,10 +41,10 @@ const createFoodRoute = createRoute({
 });
 
 const renameFoodRoute = createRoute({
-  method: 'patch',
-  path: '/foods/{id}',
   operationId: 'renameFood',
   summary: 'Rename a food in every plan and entry',
+  method: 'patch',
+  path: '/foods/{id}',
   request: { params: idParamsSchema, body: describeJsonBody(renameFoodRequestSchema) },
   responses: {
     200: describeJsonResponse(foodSchema, 'The renamed food'),

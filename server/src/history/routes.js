@@ -2,16 +2,16 @@ import { createRoute, OpenAPIHono } from '@hono/zod-openapi';
 import { requireDateNotInFuture } from '../common/dates.js';
 import { describeJsonResponse, describeProfileErrors } from '../common/openApi.js';
 import { createHistoryReader } from './historyReader.js';
-import { historyPageSchema, historyQuerySchema } from './schemas.js';
+import { historyPageSchema, historyPageQuerySchema } from './schemas.js';
 
 const listHistoryRoute = createRoute({
   operationId: 'listHistory',
-  method: 'get',
-  path: '/history',
   summary: "List meals, completions, scheduled practice and the caller's own diary by day",
   description:
     'limit counts days. A member gets the days that have an entry. The care team also gets the days whose scheduled practice was not recorded.',
-  request: { query: historyQuerySchema },
+  method: 'get',
+  path: '/history',
+  request: { query: historyPageQuerySchema },
   responses: {
     200: describeJsonResponse(historyPageSchema, 'Days, newest first'),
     ...describeProfileErrors({ 422: 'date_in_future' }),

@@ -5,7 +5,9 @@ import { completionSchema } from '../completions/schemas.js';
 import { diaryEntrySchema } from '../diary/schemas.js';
 import { mealLogSchema } from '../mealLogs/schemas.js';
 
-export const historyQuerySchema = createPageQuerySchema(dateSchema).extend({ profileId: idSchema });
+export const historyPageQuerySchema = createPageQuerySchema(dateSchema).extend({
+  profileId: idSchema,
+});
 
 const scheduledPracticeSchema = z
   .object({

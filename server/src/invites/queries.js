@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, ne } from 'drizzle-orm';
 import { ApiError } from '../common/apiError.js';
-import { buildPage, getCreationSortKey } from '../common/pagination.js';
+import { buildPage, getCreationSortKey, matchCreatedBefore } from '../common/pagination.js';
 import { invites } from '../db/schema/index.js';
 import { generateInviteCode } from './inviteCode.js';
 
@@ -50,12 +50,7 @@ export async function listInvites(db, { profileId, now, cursor, limit }) {
   const rows = await db
     .select()
     .from(invites)
-    .where(
-      and(
-        eq(invites.profileId, profileId),
-        cursor && sql`(${invites.createdAt}, ${invites.id}) < (${cursor.createdAt}, ${cursor.id})`,
-      ),
-    )
+    .where(and(eq(invites.profileId, profileId), matchCreatedBefore(invites, cursor)))
     .orderBy(desc(invites.createdAt), desc(invites.id))
     .limit(limit + 1);
   const items = rows.map((row) => serializeInvite(row, now));

@@ -23,21 +23,21 @@ export async function requireOpenInvite(db, code, now) {
   return invite;
 }
 
-function requireJoinableProfile({ profile, memberIds, userId, input }) {
+function requireJoinableProfile({ profile, memberIds, userId, request }) {
   if (memberIds.includes(userId)) {
     throw new ApiError(409, 'already_member', 'the caller is already a member of the profile');
   }
-  if (profile.activatedDate !== null && input.subjectType !== profile.subjectType) {
-    const message = `subjectType ${input.subjectType} differs from that of the profile`;
+  if (profile.activatedDate !== null && request.subjectType !== profile.subjectType) {
+    const message = `subjectType ${request.subjectType} differs from that of the profile`;
     throw new ApiError(409, 'subject_type_mismatch', message);
   }
-  if (input.subjectType === 'self' && memberIds.length > 0) {
+  if (request.subjectType === 'self' && memberIds.length > 0) {
     throw new ApiError(409, 'profile_full', 'a self profile has exactly one member');
   }
   if (
-    input.subjectType === 'self' &&
+    request.subjectType === 'self' &&
     profile.ageBand === 'child' &&
-    !input.isSubjectTypeConfirmed
+    !request.isSubjectTypeConfirmed
   ) {
     const message = 'subjectType self on a child profile requires isSubjectTypeConfirmed';
     throw new ApiError(409, 'confirmation_required', message);
@@ -53,7 +53,7 @@ async function getLastMessageSequence(transaction, profileId) {
 }
 
 /** Makes `userId` a member of the invite's profile. A refusal rolls back and consumes nothing. */
-export function redeemInvite(db, { invite, userId, input, now }) {
+export function redeemInvite(db, { invite, userId, request, now }) {
   const { profileId } = invite;
 
   return db.transaction(async (transaction) => {
@@ -67,7 +67,7 @@ export function redeemInvite(db, { invite, userId, input, now }) {
       throw createUnavailableError();
     }
     const memberIds = await listMemberIds(transaction, profileId);
-    requireJoinableProfile({ profile, memberIds, userId, input });
+    requireJoinableProfile({ profile, memberIds, userId, request });
 
     // Not `memberIds.length`: a former member's messages stay hidden from the next one.
     const isFirstMember = profile.activatedDate === null;
@@ -81,9 +81,9 @@ export function redeemInvite(db, { invite, userId, input, now }) {
     });
     await setProfileColumns(transaction, profileId, {
       status: 'active',
-      subjectType: input.subjectType,
-      timeZone: input.timeZone,
-      activatedDate: profile.activatedDate ?? getLocalDate(now, input.timeZone),
+      subjectType: request.subjectType,
+      timeZone: request.timeZone,
+      activatedDate: profile.activatedDate ?? getLocalDate(now, request.timeZone),
     });
   });
 }

@@ -13,11 +13,11 @@ import { profileSchema } from '../profiles/schemas.js';
 import { getInviteProfileId, issueInvite, listInvites, revokeInvite } from './queries.js';
 import { redeemInvite, requireOpenInvite } from './redemption.js';
 import {
-  inviteInputSchema,
+  inviteRequestSchema,
   invitePageQuerySchema,
   invitePageSchema,
   inviteSchema,
-  redemptionSchema,
+  redemptionRequestSchema,
 } from './schemas.js';
 
 const createInviteRoute = createRoute({
@@ -25,7 +25,7 @@ const createInviteRoute = createRoute({
   summary: 'Issue a single-use invite code for a profile',
   method: 'post',
   path: '/invites',
-  request: { body: describeJsonBody(inviteInputSchema) },
+  request: { body: describeJsonBody(inviteRequestSchema) },
   responses: {
     201: describeJsonResponse(inviteSchema, 'The new invite'),
     ...describeProfileErrors(),
@@ -61,7 +61,7 @@ const redeemInviteRoute = createRoute({
   summary: 'Join a profile with an invite code',
   method: 'post',
   path: '/invites/redeem',
-  request: { body: describeJsonBody(redemptionSchema) },
+  request: { body: describeJsonBody(redemptionRequestSchema) },
   responses: {
     200: describeJsonResponse(profileSchema, 'The joined profile'),
     ...describeErrors({
@@ -128,16 +128,16 @@ export function createInviteRoutes({
 
   routes.openapi(redeemInviteRoute, async (context) => {
     const { user } = context.var;
-    const input = context.req.valid('json');
+    const request = context.req.valid('json');
     const now = clock.now();
     requireRole(user, 'family');
 
-    const { refundAttempt } = await codeLimit.consumeAttempt(context, user.id);
-    const invite = await requireOpenInvite(db, input.code, now);
-    await refundAttempt();
+    const invite = await codeLimit.limitFailures(context, user.id, () =>
+      requireOpenInvite(db, request.code, now),
+    );
 
     const { profileId } = invite;
-    await redeemInvite(db, { invite, userId: user.id, input, now });
+    await redeemInvite(db, { invite, userId: user.id, request, now });
     await realtime.publishProfileChanged(profileId);
     // Audits the redemption.
     await requireProfileAccess({ user, profileId, action: 'redeemInvite', isWrite: true });

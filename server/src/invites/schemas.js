@@ -17,12 +17,12 @@ export const inviteSchema = z
   })
   .openapi('Invite');
 
-export const inviteInputSchema = z.object({ profileId: idSchema }).openapi('InviteInput');
+export const inviteRequestSchema = z.object({ profileId: idSchema }).openapi('InviteRequest');
 
 export const invitePageSchema = createPageSchema(inviteSchema, 'InvitePage');
 export const invitePageQuerySchema = creationPageQuerySchema.extend({ profileId: idSchema });
 
-export const redemptionSchema = z
+export const redemptionRequestSchema = z
   .object({
     // A code of the wrong format passes validation, so that it is "not recognised" like any other.
     code: enteredCodeSchema,
@@ -30,4 +30,4 @@ export const redemptionSchema = z
     timeZone: timeZoneSchema,
     isSubjectTypeConfirmed: z.boolean().nullish(),
   })
-  .openapi('Redemption');
+  .openapi('RedemptionRequest');

@@ -4,14 +4,14 @@ import { listRecipientDevices } from '../push/queries.js';
 import { findMessage, insertMessage, updateOlderMessage } from './queries.js';
 
 /**
- * Stores and delivers a message, for both POST /messages and `message:send`. An `input.id` that is
- * already stored is an edit if `input.recordedAt` is newer, and otherwise changes nothing.
+ * Stores and delivers a message, for both POST /messages and `message:send`. A `request.id` that is
+ * already stored is an edit if `request.recordedAt` is newer, and otherwise changes nothing.
  *
  * @returns {Promise<{ message: object, isCreated: boolean }>}
  */
-export async function createMessage(dependencies, user, input) {
+export async function createMessage(dependencies, user, request) {
   const { db, clock, realtime, pushSender, requireProfileAccess } = dependencies;
-  const { id, profileId, photoId = null } = input;
+  const { id, profileId, photoId = null } = request;
 
   await requireProfileAccess({ user, profileId, action: 'createMessage', isWrite: true });
   if (photoId) {
@@ -24,9 +24,9 @@ export async function createMessage(dependencies, user, input) {
     profileId,
     senderId: user.id,
     senderRole: user.role,
-    body: input.body ?? '',
+    body: request.body ?? '',
     photoId,
-    recordedAt: new Date(input.recordedAt),
+    recordedAt: new Date(request.recordedAt),
     sentAt: now,
   };
   const isCreated = await insertMessage(db, values);

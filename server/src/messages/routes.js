@@ -14,10 +14,10 @@ import {
   listMessages,
 } from './queries.js';
 import {
-  messageInputSchema,
+  messageRequestSchema,
   messagePageQuerySchema,
   messagePageSchema,
-  messageReadInputSchema,
+  messageReadRequestSchema,
   messageSchema,
   threadPageQuerySchema,
   threadPageSchema,
@@ -33,7 +33,7 @@ const createMessageRoute = createRoute({
     "sender's, receives a new Message as `message:new`. An edit sends `profile:changed`.",
   method: 'post',
   path: '/messages',
-  request: { body: describeJsonBody(messageInputSchema) },
+  request: { body: describeJsonBody(messageRequestSchema) },
   responses: {
     200: describeJsonResponse(messageSchema, 'The stored message, after a repeat or an edit'),
     201: describeJsonResponse(messageSchema, 'The new message'),
@@ -61,7 +61,7 @@ const markMessagesReadRoute = createRoute({
     '`{ profileId, lastMessageId, lastReadSequence, readerId, readerRole, readAt }`.',
   method: 'post',
   path: '/messages/read',
-  request: { body: describeJsonBody(messageReadInputSchema) },
+  request: { body: describeJsonBody(messageReadRequestSchema) },
   responses: {
     204: { description: 'The messages are read' },
     ...describeProfileErrors({ 404: 'not_found' }),
@@ -89,9 +89,9 @@ export function createMessageRoutes(dependencies) {
 
   routes.openapi(createMessageRoute, async (context) => {
     const { user } = context.var;
-    const input = context.req.valid('json');
+    const request = context.req.valid('json');
 
-    const { message, isCreated } = await createMessage(dependencies, user, input);
+    const { message, isCreated } = await createMessage(dependencies, user, request);
     return context.json(message, isCreated ? 201 : 200);
   });
 

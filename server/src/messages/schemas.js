@@ -8,11 +8,12 @@ import {
 } from '../common/fields.js';
 import { MAX_MESSAGE_LENGTH } from '../common/limits.js';
 import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
-import { profileStatusEnum, roleEnum } from '../db/schema/index.js';
+import { roleEnum } from '../db/schema/index.js';
+import { profileStatusSchema } from '../profiles/schemas.js';
 
 const sequenceSchema = z.int().min(0);
 
-export const messageInputSchema = z
+export const messageRequestSchema = z
   .object({
     id: idSchema,
     profileId: idSchema,
@@ -24,7 +25,7 @@ export const messageInputSchema = z
     path: ['body'],
     message: 'must not be empty unless photoId is set',
   })
-  .openapi('MessageInput');
+  .openapi('MessageRequest');
 
 export const messageSchema = z
   .object({
@@ -54,15 +55,15 @@ export const messagePageSchema = createPageSchema(messageSchema, 'MessagePage').
   ),
 });
 
-export const messageReadInputSchema = z
+export const messageReadRequestSchema = z
   .object({ profileId: idSchema, lastMessageId: idSchema })
-  .openapi('MessageReadInput');
+  .openapi('MessageReadRequest');
 
 const threadSchema = z
   .object({
     profileId: idSchema,
     displayName: z.string(),
-    profileStatus: z.enum(profileStatusEnum.enumValues),
+    profileStatus: profileStatusSchema,
     lastMessage: z.union([messageSchema, z.null()]),
     unreadCount: z.int(),
   })

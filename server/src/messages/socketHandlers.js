@@ -1,11 +1,11 @@
 import { parseOrThrow } from '../common/validation.js';
 import { createMessage } from './createMessage.js';
-import { messageInputSchema } from './schemas.js';
+import { messageRequestSchema } from './schemas.js';
 
 export function createMessageSocketHandlers(dependencies) {
   async function handleMessageSend({ user, payload }) {
-    const input = parseOrThrow(messageInputSchema, payload);
-    const { message } = await createMessage(dependencies, user, input);
+    const request = parseOrThrow(messageRequestSchema, payload);
+    const { message } = await createMessage(dependencies, user, request);
     return { message };
   }
 

@@ -1,6 +1,6 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { ApiError } from '../common/apiError.js';
-import { buildPage } from '../common/pagination.js';
+import { buildPage, getCreationSortKey, matchCreatedBefore } from '../common/pagination.js';
 import { planTemplates, users } from '../db/schema/index.js';
 
 function selectTemplates(db) {
@@ -29,14 +29,11 @@ export async function findClinicTemplate(db, clinicId, id) {
 }
 
 export async function listTemplates(db, clinicId, { cursor, limit }) {
-  const isAfterCursor =
-    cursor &&
-    sql`(${planTemplates.createdAt}, ${planTemplates.id}) < (${new Date(cursor.createdAt)}, ${cursor.id})`;
   const rows = await selectTemplates(db)
-    .where(and(eq(planTemplates.clinicId, clinicId), isAfterCursor))
+    .where(and(eq(planTemplates.clinicId, clinicId), matchCreatedBefore(planTemplates, cursor)))
     .orderBy(desc(planTemplates.createdAt), desc(planTemplates.id))
     .limit(limit + 1);
-  return buildPage(rows, limit, ({ createdAt, id }) => ({ createdAt, id }));
+  return buildPage(rows, limit, getCreationSortKey);
 }
 
 /** Returns false, and changes nothing, when a template with `request.id` already exists. */

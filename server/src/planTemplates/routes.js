@@ -8,23 +8,23 @@ import {
   describeJsonResponse,
   describeProfileErrors,
 } from '../common/openApi.js';
+import { creationPageQuerySchema } from '../common/pagination.js';
 import { planSchema } from '../plans/schemas.js';
 import { applyTemplate } from './applyTemplate.js';
 import { deleteTemplate, findClinicTemplate, insertTemplate, listTemplates } from './queries.js';
 import {
   applyTemplateRequestSchema,
   createTemplateRequestSchema,
-  templateListQuerySchema,
   templatePageSchema,
   templateSchema,
 } from './schemas.js';
 
 const listTemplatesRoute = createRoute({
-  method: 'get',
-  path: '/plan-templates',
   operationId: 'listPlanTemplates',
   summary: "List the templates of the caller's clinic, newest first",
-  request: { query: templateListQuerySchema },
+  method: 'get',
+  path: '/plan-templates',
+  request: { query: creationPageQuerySchema },
   responses: {
     200: describeJsonResponse(templatePageSchema, 'A page of templates'),
     ...describeErrors({ 403: 'forbidden' }),
@@ -32,10 +32,10 @@ const listTemplatesRoute = createRoute({
 });
 
 const createTemplateRoute = createRoute({
-  method: 'post',
-  path: '/plan-templates',
   operationId: 'createPlanTemplate',
   summary: 'Save a template that the whole clinic can read',
+  method: 'post',
+  path: '/plan-templates',
   request: { body: describeJsonBody(createTemplateRequestSchema) },
   responses: {
     200: describeJsonResponse(templateSchema, 'The stored template, for a repeated id'),
@@ -45,10 +45,10 @@ const createTemplateRoute = createRoute({
 });
 
 const deleteTemplateRoute = createRoute({
-  method: 'delete',
-  path: '/plan-templates/{id}',
   operationId: 'deletePlanTemplate',
   summary: "Delete a template of the caller's clinic",
+  method: 'delete',
+  path: '/plan-templates/{id}',
   request: { params: idParamsSchema },
   responses: {
     204: { description: 'The template no longer exists' },
@@ -57,10 +57,10 @@ const deleteTemplateRoute = createRoute({
 });
 
 const applyTemplateRoute = createRoute({
-  method: 'post',
-  path: '/plan-templates/{id}/apply',
   operationId: 'applyPlanTemplate',
   summary: "Replace a profile's draft with the template, finding or creating its foods by name",
+  method: 'post',
+  path: '/plan-templates/{id}/apply',
   request: { params: idParamsSchema, body: describeJsonBody(applyTemplateRequestSchema) },
   responses: {
     200: describeJsonResponse(planSchema, 'The saved draft, with its new revision'),

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { idSchema, levelSchema, nameSchema, timestampSchema } from '../common/fields.js';
 import { MAX_FOODS_PER_PLAN, MAX_STEPS_PER_PLAN } from '../common/limits.js';
-import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
+import { createPageSchema } from '../common/pagination.js';
 import { normalizeText } from '../common/text.js';
 import { foodNameSchema } from '../foods/schemas.js';
 import {
@@ -60,10 +60,6 @@ export const templateSchema = z
   .openapi('PlanTemplate');
 
 export const templatePageSchema = createPageSchema(templateSchema, 'PlanTemplatePage');
-
-export const templateListQuerySchema = createPageQuerySchema(
-  z.object({ createdAt: timestampSchema, id: idSchema }),
-);
 
 export const applyTemplateRequestSchema = z
   .object({ profileId: idSchema, revision: revisionSchema })

@@ -12,7 +12,7 @@ import { findPublishedPlan, listPlanVersions } from './queries.js';
 import {
   discardDraftQuerySchema,
   planDraftSchema,
-  planListQuerySchema,
+  planPageQuerySchema,
   planSchema,
   planVersionPageSchema,
   publishErrorSchema,
@@ -21,10 +21,10 @@ import {
 } from './schemas.js';
 
 const getDraftRoute = createRoute({
-  method: 'get',
-  path: '/plans/draft',
   operationId: 'getPlanDraft',
   summary: 'Get the draft, else a copy of the active plan, else an empty draft',
+  method: 'get',
+  path: '/plans/draft',
   request: { query: profileQuerySchema },
   responses: {
     200: describeJsonResponse(planDraftSchema, 'The draft, with the current revision'),
@@ -33,11 +33,11 @@ const getDraftRoute = createRoute({
 });
 
 const saveDraftRoute = createRoute({
-  method: 'put',
-  path: '/plans/draft',
   operationId: 'savePlanDraft',
   summary: 'Replace the draft, which may be incomplete',
   description: 'After a lost response, resend the same body: it returns the saved draft, not 409.',
+  method: 'put',
+  path: '/plans/draft',
   request: { body: describeJsonBody(saveDraftRequestSchema) },
   responses: {
     200: describeJsonResponse(planSchema, 'The draft, with its new revision'),
@@ -46,10 +46,10 @@ const saveDraftRoute = createRoute({
 });
 
 const discardDraftRoute = createRoute({
-  method: 'delete',
-  path: '/plans/draft',
   operationId: 'discardPlanDraft',
   summary: 'Discard the draft',
+  method: 'delete',
+  path: '/plans/draft',
   request: { query: discardDraftQuerySchema },
   responses: {
     204: { description: 'The profile has no saved draft' },
@@ -58,11 +58,11 @@ const discardDraftRoute = createRoute({
 });
 
 const publishPlanRoute = createRoute({
-  method: 'post',
-  path: '/plans/publish',
   operationId: 'publishPlan',
   summary: 'Validate the draft and make it the active plan',
   description: 'A step whose kind or food differs from its published series gets a new seriesId.',
+  method: 'post',
+  path: '/plans/publish',
   request: { body: describeJsonBody(publishPlanRequestSchema) },
   responses: {
     200: describeJsonResponse(planSchema, 'The published plan, with its new revision'),
@@ -72,11 +72,11 @@ const publishPlanRoute = createRoute({
 });
 
 const listPlansRoute = createRoute({
-  method: 'get',
-  path: '/plans',
   operationId: 'listPlans',
   summary: 'List the published versions, newest first',
-  request: { query: planListQuerySchema },
+  method: 'get',
+  path: '/plans',
+  request: { query: planPageQuerySchema },
   responses: {
     200: describeJsonResponse(planVersionPageSchema, 'A page of versions'),
     ...describeProfileErrors(),
@@ -84,10 +84,10 @@ const listPlansRoute = createRoute({
 });
 
 const getPlanRoute = createRoute({
-  method: 'get',
-  path: '/plans/{id}',
   operationId: 'getPlan',
   summary: 'Get a published version',
+  method: 'get',
+  path: '/plans/{id}',
   request: { params: idParamsSchema },
   responses: {
     200: describeJsonResponse(planSchema, 'The version, with its foods and steps'),

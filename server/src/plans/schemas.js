@@ -137,7 +137,7 @@ const planVersionSchema = z
 
 export const planVersionPageSchema = createPageSchema(planVersionSchema, 'PlanVersionPage');
 
-export const planListQuerySchema = createPageQuerySchema(z.int32().min(1)).extend({
+export const planPageQuerySchema = createPageQuerySchema(z.int32().min(1)).extend({
   profileId: idSchema,
 });
 

@@ -9,19 +9,19 @@ export async function setProfileColumns(transaction, profileId, values) {
 }
 
 /** Creates a profile with `clinician` as its care team. Resolves to false when the id exists. */
-export function createProfile(db, { input, clinician, now }) {
+export function createProfile(db, { request, clinician, now }) {
   return db.transaction(async (transaction) => {
     await lockCaller(transaction, clinician.id);
     const { rowCount } = await transaction
       .insert(profiles)
-      .values({ ...input, clinicId: clinician.clinicId, createdAt: now })
+      .values({ ...request, clinicId: clinician.clinicId, createdAt: now })
       .onConflictDoNothing();
     if (rowCount === 0) {
       return false;
     }
     await transaction
       .insert(profileClinicians)
-      .values({ profileId: input.id, userId: clinician.id, createdAt: now });
+      .values({ profileId: request.id, userId: clinician.id, createdAt: now });
     return true;
   });
 }

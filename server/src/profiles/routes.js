@@ -12,7 +12,7 @@ import { getProfileDetail } from './profileDetail.js';
 import { getProfile } from './queries.js';
 import {
   profileDetailSchema,
-  profileInputSchema,
+  profileRequestSchema,
   profileSchema,
   profileUpdateSchema,
 } from './schemas.js';
@@ -24,7 +24,7 @@ const createProfileRoute = createRoute({
   summary: 'Create a profile with the calling clinician as its care team',
   method: 'post',
   path: '/profiles',
-  request: { body: describeJsonBody(profileInputSchema) },
+  request: { body: describeJsonBody(profileRequestSchema) },
   responses: {
     200: describeJsonResponse(profileSchema, 'A repeat: the stored profile'),
     201: describeJsonResponse(profileSchema, 'The new profile'),
@@ -85,11 +85,11 @@ export function createProfileRoutes({ db, clock, realtime, requireProfileAccess 
 
   routes.openapi(createProfileRoute, async (context) => {
     const { user } = context.var;
-    const input = context.req.valid('json');
-    const profileId = input.id;
+    const request = context.req.valid('json');
+    const profileId = request.id;
     requireRole(user, 'clinician');
 
-    const isCreated = await createProfile(db, { input, clinician: user, now: clock.now() });
+    const isCreated = await createProfile(db, { request, clinician: user, now: clock.now() });
     // Audits the creation, and refuses the id of another care team's profile.
     await requireProfileAccess({ user, profileId, action: 'createProfile', isWrite: isCreated });
     await realtime.publishProfileChanged(profileId);

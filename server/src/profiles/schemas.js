@@ -11,7 +11,9 @@ import {
 import { ageBandEnum, profileStatusEnum, subjectTypeEnum } from '../db/schema/index.js';
 
 export const subjectTypeSchema = z.enum(subjectTypeEnum.enumValues);
-const ageBandSchema = z.enum(ageBandEnum.enumValues);
+export const ageBandSchema = z.enum(ageBandEnum.enumValues);
+
+export const profileStatusSchema = z.enum(profileStatusEnum.enumValues);
 
 const memberSchema = z
   .object({
@@ -29,7 +31,7 @@ export const profileSchema = z
     displayName: z.string(),
     subjectType: subjectTypeSchema.nullable(),
     ageBand: ageBandSchema,
-    status: z.enum(profileStatusEnum.enumValues),
+    status: profileStatusSchema,
     ownerUserId: idSchema.nullable(),
     clinicianIds: z.array(idSchema),
     timeZone: z.string(),
@@ -49,7 +51,7 @@ export const profileDetailSchema = z
   })
   .openapi('ProfileDetail');
 
-export const profileInputSchema = z
+export const profileRequestSchema = z
   .object({
     id: idSchema,
     displayName: nameSchema,
@@ -58,7 +60,7 @@ export const profileInputSchema = z
     subjectType: subjectTypeSchema.nullish().describe('The first redemption overwrites it'),
     safetyNote: noteSchema,
   })
-  .openapi('ProfileInput');
+  .openapi('ProfileRequest');
 
 /** For a field that cannot be cleared, null means unchanged. */
 function ignoreNull(schema) {

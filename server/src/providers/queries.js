@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { buildPage } from '../common/pagination.js';
-import { normalizeText } from '../common/text.js';
+import { compareNames, normalizeText } from '../common/text.js';
 import { providers } from '../db/schema/index.js';
 
 const { normalizedName, ...providerColumns } = getTableColumns(providers);
@@ -40,7 +40,7 @@ export async function listProviders(db, { cursor, limit, ...filters }) {
 
 async function listDistinctValues(db, expression) {
   const rows = await db.selectDistinct({ value: expression }).from(providers);
-  return rows.map((row) => row.value).sort(new Intl.Collator('en').compare);
+  return rows.map((row) => row.value).sort(compareNames);
 }
 
 export async function listFilterValues(db) {

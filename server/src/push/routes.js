@@ -2,7 +2,7 @@ import { createRoute, OpenAPIHono } from '@hono/zod-openapi';
 import { ApiError } from '../common/apiError.js';
 import { describeErrors, describeJsonBody, describeJsonResponse } from '../common/openApi.js';
 import { deletePushToken, replacePushToken } from './queries.js';
-import { pushConfigSchema, pushTokenInputSchema } from './schemas.js';
+import { pushConfigSchema, pushTokenRequestSchema } from './schemas.js';
 
 const getPushConfigRoute = createRoute({
   operationId: 'getPushConfig',
@@ -20,7 +20,7 @@ const registerPushTokenRoute = createRoute({
   summary: "Set the device token of the caller's session, until that session ends",
   method: 'put',
   path: '/push/token',
-  request: { body: describeJsonBody(pushTokenInputSchema) },
+  request: { body: describeJsonBody(pushTokenRequestSchema) },
   responses: {
     204: { description: 'The token is registered' },
     ...describeErrors({ 409: 'push_not_configured' }),

@@ -8,7 +8,7 @@ export const pushConfigSchema = z
   .object({ isGatewayConfigured: z.boolean() })
   .openapi('PushConfig');
 
-export const pushTokenInputSchema = z
+export const pushTokenRequestSchema = z
   .object({
     platform: z.enum(pushPlatformEnum.enumValues),
     token: z
@@ -27,4 +27,4 @@ export const pushTokenInputSchema = z
     path: ['bundleId'],
     message: 'is required when platform is ios',
   })
-  .openapi('PushTokenInput');
+  .openapi('PushTokenRequest');

@@ -16,8 +16,8 @@ function matchPublishedPlans({ profileId, endDate }) {
   return and(eq(plans.profileId, profileId), lte(plans.effectiveDate, endDate));
 }
 
-/** Lists the versions that took effect on or before `endDate`, oldest first. */
-export function listPlanVersions(db, { profileId, endDate }) {
+/** Lists `{ version, effectiveDate }` of each publish on or before `endDate`, oldest first. */
+export function listEffectiveDates(db, { profileId, endDate }) {
   return db
     .select({ version: plans.version, effectiveDate: plans.effectiveDate })
     .from(plans)

@@ -2,16 +2,16 @@ import { createRoute, OpenAPIHono } from '@hono/zod-openapi';
 import { getLocalDate, requireDateNotInFuture } from '../common/dates.js';
 import { describeJsonResponse, describeProfileErrors } from '../common/openApi.js';
 import { createRangeQueries } from '../progress/rangeQueries.js';
-import { listFoodCategories, listNotes, listPlanVersions } from './queries.js';
+import { listFoodCategories, listNotes, listEffectiveDates } from './queries.js';
 import { getDefaultStartDate, requireValidRange } from './reportRange.js';
 import { visitReportQuerySchema, visitReportSchema } from './schemas.js';
 import { buildVisitReport } from './visitReport.js';
 
 const getVisitReportRoute = createRoute({
   operationId: 'getVisitReport',
+  summary: 'Summarize the family-reported data of a date range, for the care team',
   method: 'get',
   path: '/reports/visit',
-  summary: 'Summarize the family-reported data of a date range, for the care team',
   request: { query: visitReportQuerySchema },
   responses: {
     200: describeJsonResponse(visitReportSchema, "The report's data"),
@@ -35,7 +35,7 @@ export function createReportRoutes({ db, clock, requireProfileAccess }) {
 
     const endDate = query.endDate ?? getLocalDate(clock.now(), profile.timeZone);
     requireDateNotInFuture(endDate, clock);
-    const planVersions = await listPlanVersions(db, { profileId, endDate });
+    const planVersions = await listEffectiveDates(db, { profileId, endDate });
     const startDate = query.startDate ?? getDefaultStartDate({ profile, planVersions, endDate });
     const range = { profileId, startDate, endDate };
     requireValidRange(range);

@@ -7,7 +7,8 @@ import {
   profileQuerySchema,
 } from '../common/fields.js';
 import { MAX_REPORT_DAYS } from '../common/limits.js';
-import { ageBandEnum, mealTypeEnum } from '../db/schema/index.js';
+import { mealTypeSchema } from '../mealLogs/schemas.js';
+import { ageBandSchema } from '../profiles/schemas.js';
 import {
   averageSchema,
   categorizedFoodSchema,
@@ -52,7 +53,7 @@ const reportNoteSchema = z
     date: dateSchema,
     text: z.string(),
     authorName: z.string().nullable(),
-    mealType: z.enum(mealTypeEnum.enumValues).nullable(),
+    mealType: mealTypeSchema.nullable(),
     stepTitle: z.string().nullable(),
   })
   .openapi('ReportNote');
@@ -62,7 +63,7 @@ export const visitReportSchema = z
     profile: z.object({
       id: idSchema,
       displayName: z.string(),
-      ageBand: z.enum(ageBandEnum.enumValues),
+      ageBand: ageBandSchema,
     }),
     startDate: dateSchema,
     endDate: dateSchema,

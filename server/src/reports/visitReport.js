@@ -1,5 +1,5 @@
 import { listDates } from '../common/dates.js';
-import { summarizeAuthor, summarizeDiary } from '../diary/rules.js';
+import { summarizeAuthor, summarizeDiary } from '../diary/summaries.js';
 import { computeAverageCalmness, getMaxLevel, listGroups } from '../progress/aggregates.js';
 import {
   countPractice,

@@ -1,5 +1,5 @@
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
-import { buildPage, getCreationSortKey } from '../common/pagination.js';
+import { and, desc, eq, gt } from 'drizzle-orm';
+import { buildPage, getCreationSortKey, matchCreatedBefore } from '../common/pagination.js';
 import { sessions } from '../db/schema/index.js';
 
 export async function listSessions(db, { userId, currentSessionId, now, cursor, limit }) {
@@ -16,8 +16,7 @@ export async function listSessions(db, { userId, currentSessionId, now, cursor, 
       and(
         eq(sessions.userId, userId),
         gt(sessions.expiresAt, now),
-        cursor &&
-          sql`(${sessions.createdAt}, ${sessions.id}) < (${cursor.createdAt}, ${cursor.id})`,
+        matchCreatedBefore(sessions, cursor),
       ),
     )
     .orderBy(desc(sessions.createdAt), desc(sessions.id))

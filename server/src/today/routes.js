@@ -8,13 +8,13 @@ import { createPlanAndSuggestionsQuery } from './queries.js';
 import { todayQuerySchema, todaySchema } from './schemas.js';
 
 const getTodayRoute = createRoute({
-  method: 'get',
-  path: '/today',
   operationId: 'getToday',
   summary: "Get a day's plan and entries",
   description:
     'plan is the version in effect on a past date, and otherwise the active one, with the steps ' +
     "of every weekday. completions and mealLogs hold every member's; diaryEntry is the caller's.",
+  method: 'get',
+  path: '/today',
   request: { query: todayQuerySchema },
   responses: { 200: describeJsonResponse(todaySchema, 'The day'), ...describeProfileErrors() },
 });

@@ -10,12 +10,13 @@ import { completionSchema } from '../completions/schemas.js';
 import { diaryEntrySchema } from '../diary/schemas.js';
 import { mealLogSchema, mealTypeSchema } from '../mealLogs/schemas.js';
 import { planSchema } from '../plans/schemas.js';
+import { foodReferenceSchema } from '../progress/schemas.js';
 
 export const todayQuerySchema = profileQuerySchema.extend({
   date: optionalDateSchema.describe("Defaults to today in the profile's time zone"),
 });
 
-const suggestedFoodsSchema = z.array(z.object({ foodId: idSchema, name: z.string() }));
+const suggestedFoodsSchema = z.array(foodReferenceSchema);
 
 export const todaySchema = z
   .object({

@@ -7,11 +7,11 @@ import { buildWeekSummary, getWeekRange } from './weekSummary.js';
 
 const getWeekRoute = createRoute({
   operationId: 'getWeek',
-  method: 'get',
-  path: '/week',
   summary: 'Summarize endDate and the six days before it',
   description:
     "Both roles get the same figures, except that a member's diary figures are their own.",
+  method: 'get',
+  path: '/week',
   request: { query: weekQuerySchema },
   responses: {
     200: describeJsonResponse(weekSchema, 'The week summary'),

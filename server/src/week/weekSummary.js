@@ -1,5 +1,6 @@
 import { addDaysToDate, listDates } from '../common/dates.js';
-import { summarizeAuthor, summarizeDiary } from '../diary/rules.js';
+import { compareNames } from '../common/text.js';
+import { summarizeAuthor, summarizeDiary } from '../diary/summaries.js';
 import {
   computeAverage,
   computeAverageCalmness,
@@ -58,7 +59,7 @@ function listDiaryAuthors(diaryEntries, dates) {
       ...summarizeAuthor(entries),
       dailyScores: listDailyScores(entries, dates),
     }))
-    .sort((first, second) => (first.authorName ?? '').localeCompare(second.authorName ?? ''));
+    .sort((first, second) => compareNames(first.authorName ?? '', second.authorName ?? ''));
 }
 
 /** `meals` and the offers of `foods` cover this week and the previous one. */

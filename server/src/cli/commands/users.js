@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
-import { updateUser } from '../../account/queries.js';
+import { findUserByEmail, updateUser } from '../../account/queries.js';
 import { OperatorError } from '../../common/operatorError.js';
-import { sessions, users } from '../../db/schema/index.js';
+import { sessions } from '../../db/schema/index.js';
 import { requireHandover } from '../../profiles/careTeam.js';
 import { withRealtimePublisher } from '../../realtime/realtimeServer.js';
 
 export async function requireUser(db, email) {
-  const [user] = await db.select().from(users).where(eq(users.email, email));
+  const user = await findUserByEmail(db, email);
   if (!user) {
     throw new OperatorError(`No user has the address ${email}.`);
   }
