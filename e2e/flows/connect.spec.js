@@ -2,6 +2,7 @@ import {
   createFamilyClient,
   createInvite,
   createInvitedProfile,
+  redeemCode,
 } from '../../server/test/support/factories.js';
 import { submitInviteCode } from '../support/familyActions.js';
 import { expect, test } from '../support/fixtures.js';
@@ -30,7 +31,7 @@ test(
     const { profile } = await createInvitedProfile(server);
     const { code } = await createInvite(server, profile);
     const firstFamily = await createFamilyClient(server);
-    await firstFamily.post('/invites/redeem', { code, subjectType: 'dependent', timeZone: 'UTC' });
+    await redeemCode(firstFamily, code);
     const secondFamily = await createFamilyClient(server);
     const page = await openApp(secondFamily.user);
 

@@ -14,7 +14,7 @@ import { waitUntil } from './polling.js';
 const DELAY_DIVISOR = 100;
 
 /** Has AsyncStorage's interface, and is the only state besides the token that survives a restart. */
-function createMemoryDisk() {
+function createMemoryStorage() {
   const values = new Map();
   return {
     getAllKeys: async () => [...values.keys()].sort(),
@@ -77,7 +77,7 @@ async function openScope({ apiUrl, token, storageOptions, onUnauthenticated, onF
 /** The app without its screens. After a 401 it signs in again, as its user would. */
 export async function createApp(credentials) {
   const storageOptions = {
-    storage: createMemoryDisk(),
+    storage: createMemoryStorage(),
     crypto: nodeCrypto,
     encryptionKey: await nodeCrypto.generateKey(),
     keyPrefix: 'user/',

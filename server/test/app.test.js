@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from './support/apiClient.js';
 import { createActiveProfile, createFamilyClient } from './support/factories.js';
 import { getFailure } from './support/responses.js';
@@ -63,6 +63,7 @@ describe('error format', () => {
     await server.db.execute(
       sql`alter table profiles add constraint no_note check (safety_note is null)`,
     );
+    onTestFinished(() => server.db.execute(sql`alter table profiles drop constraint no_note`));
 
     const response = await clinician.patch(`/profiles/${profile.id}`, {
       safetyNote: 'MARKER\n    at MARKER',

@@ -1,12 +1,12 @@
 import { EventEmitter, once } from 'node:events';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { dropLocalDatabase, ensureLocalDatabase } from '../dev/localDatabases.js';
+import { describe, expect, it } from 'vitest';
 import { createApiClient } from './support/apiClient.js';
 import { createFamilyClient } from './support/factories.js';
 import { startProcess } from './support/processes.js';
+import { requestSignIn } from './support/signIn.js';
 import { startSmtpServer } from './support/smtpServer.js';
 import { connectSocket, waitForEvent } from './support/sockets.js';
-import { useTestServer } from './support/testServer.js';
+import { createEmptyDatabase, useTestServer } from './support/testServer.js';
 
 const server = useTestServer();
 
@@ -43,7 +43,7 @@ describe('src/index.js', () => {
     const serverProcess = startEntryPoint(smtpServer);
     const instance = await waitUntilListening(serverProcess);
     const socket = await connectSocket(instance, await createFamilyClient(server));
-    const response = createApiClient(instance).post('/auth/request', { email: 'a@example.org' });
+    const response = requestSignIn(instance, 'a@example.org');
     const [sendGreeting] = await once(smtpEvents, 'connect');
 
     serverProcess.sendSignal('SIGTERM');
@@ -69,9 +69,7 @@ describe('src/index.js', () => {
   });
 
   it('refuses to start on a database with pending migrations', async () => {
-    const databaseName = `${server.databaseName}_empty`;
-    const databaseUrl = await ensureLocalDatabase(databaseName);
-    onTestFinished(() => dropLocalDatabase(databaseName));
+    const databaseUrl = await createEmptyDatabase(server);
     const serverProcess = startEntryPoint(await startSmtpServer(), { DATABASE_URL: databaseUrl });
 
     const result = await serverProcess.waitForExit();

@@ -129,17 +129,21 @@ function mergeEntries(entries, field) {
 export function generateHistory(patient, calendar) {
   const { mealNotes, practiceNotes, diaryNotes } = patient.history ?? {};
   const practiceSteps = patient.steps.filter(({ kind }) => kind === 'practice');
-  const tickedSteps = patient.steps.filter(({ kind }) => kind === 'routine' || kind === 'safe');
+  const routineAndSafeSteps = patient.steps.filter(
+    ({ kind }) => kind === 'routine' || kind === 'safe',
+  );
 
   const days = listHistoryDays(patient, calendar);
   const meals = days.flatMap((day) => generateMeals(patient, day));
-  const ticks = days.flatMap((day) => generateCompletions(patient, tickedSteps, day));
+  const otherCompletions = days.flatMap((day) =>
+    generateCompletions(patient, routineAndSafeSteps, day),
+  );
   const practice = days.flatMap((day) => generateCompletions(patient, practiceSteps, day));
   const diaryEntries = days.flatMap((day) => generateDiaryEntries(patient, day));
   return {
     meals: mergeEntries([...addNotes(meals, mealNotes), ...patient.meals], 'mealType'),
     completions: mergeEntries(
-      [...ticks, ...addNotes(practice, practiceNotes), ...patient.completions],
+      [...otherCompletions, ...addNotes(practice, practiceNotes), ...patient.completions],
       'step',
     ),
     diaryEntries: mergeEntries(

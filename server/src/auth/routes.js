@@ -47,7 +47,7 @@ const verifySignInRoute = createRoute({
 export function createAuthRoutes({ db, clock, mailer, publicUrl, trustedProxyCount }) {
   const routes = new OpenAPIHono();
   const requestLimit = createRateLimit({ db, trustedProxyCount }, 'signInRequest');
-  // Separate limits, so that wrong passwords do not block the sign-in by link that recovers them.
+  // Separate limits, so that incorrect passwords do not block the recovery by code.
   const codeLimit = createRateLimit({ db, trustedProxyCount }, 'signInCode');
   const passwordLimit = createRateLimit({ db, trustedProxyCount }, 'password');
 

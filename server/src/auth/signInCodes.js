@@ -31,7 +31,7 @@ export async function issueSignInCode(db, { email, now }) {
   return code;
 }
 
-/** Counts one attempt. Resolves to true at most once per code, even for simultaneous calls. */
+/** Counts one attempt. Resolves to true at most once per code, even for concurrent calls. */
 export async function consumeSignInCode(db, { email, code, now }) {
   const [row] = await db
     .update(signInCodes)

@@ -1,30 +1,13 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { ApiError } from '../common/apiError.js';
-import { buildPage } from '../common/pagination.js';
 import { normalizeText } from '../common/text.js';
 import { foods } from '../db/schema/index.js';
 
-const foodSelection = { id: foods.id, profileId: foods.profileId, name: foods.name };
+const foodColumns = { id: foods.id, profileId: foods.profileId, name: foods.name };
 
 export async function findFood(db, id) {
-  const [food] = await db.select(foodSelection).from(foods).where(eq(foods.id, id));
+  const [food] = await db.select(foodColumns).from(foods).where(eq(foods.id, id));
   return food;
-}
-
-/** Lists a page in alphabetical order. `cursor` is an id and not a name, as proxies log URLs. */
-export async function listFoods(db, { profileId, cursor, limit }) {
-  const isProfileFood = eq(foods.profileId, profileId);
-  const cursorName = db
-    .select({ normalizedName: foods.normalizedName })
-    .from(foods)
-    .where(and(isProfileFood, eq(foods.id, cursor)));
-  const rows = await db
-    .select(foodSelection)
-    .from(foods)
-    .where(and(isProfileFood, cursor && gt(foods.normalizedName, cursorName)))
-    .orderBy(foods.normalizedName)
-    .limit(limit + 1);
-  return buildPage(rows, limit, (food) => food.id);
 }
 
 /** Returns `foodsByName`, which maps each of `names` to the profile's food, and `createdCount`. */
@@ -40,7 +23,7 @@ export async function findOrCreateFoods(db, profileId, names) {
 
   const normalizedNames = candidates.map((candidate) => candidate.normalizedName);
   const rows = await db
-    .select({ normalizedName: foods.normalizedName, food: foodSelection })
+    .select({ normalizedName: foods.normalizedName, food: foodColumns })
     .from(foods)
     .where(and(eq(foods.profileId, profileId), inArray(foods.normalizedName, normalizedNames)));
   const foodsByNormalizedName = new Map(rows.map((row) => [row.normalizedName, row.food]));
@@ -56,7 +39,7 @@ export async function renameFood(db, id, name) {
       .update(foods)
       .set({ name, normalizedName: normalizeText(name) })
       .where(eq(foods.id, id))
-      .returning(foodSelection);
+      .returning(foodColumns);
     return food;
   } catch (error) {
     if (error.cause?.constraint === 'foods_name_unique') {
@@ -68,7 +51,7 @@ export async function renameFood(db, id, name) {
 
 export function listFoodsByIds(db, profileId, foodIds) {
   return db
-    .select(foodSelection)
+    .select(foodColumns)
     .from(foods)
     .where(and(eq(foods.profileId, profileId), inArray(foods.id, foodIds)));
 }

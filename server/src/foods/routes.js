@@ -6,26 +6,8 @@ import {
   describeJsonResponse,
   describeProfileErrors,
 } from '../common/openApi.js';
-import { findFood, findOrCreateFoods, listFoods, renameFood } from './queries.js';
-import {
-  createFoodRequestSchema,
-  foodListQuerySchema,
-  foodPageSchema,
-  foodSchema,
-  renameFoodRequestSchema,
-} from './schemas.js';
-
-const listFoodsRoute = createRoute({
-  operationId: 'listFoods',
-  summary: "List a profile's foods alphabetically, including those that the family typed",
-  method: 'get',
-  path: '/foods',
-  request: { query: foodListQuerySchema },
-  responses: {
-    200: describeJsonResponse(foodPageSchema, 'A page of foods'),
-    ...describeProfileErrors(),
-  },
-});
+import { findFood, findOrCreateFoods, renameFood } from './queries.js';
+import { createFoodRequestSchema, foodSchema, renameFoodRequestSchema } from './schemas.js';
 
 const createFoodRoute = createRoute({
   operationId: 'createFood',
@@ -54,19 +36,6 @@ const renameFoodRoute = createRoute({
 
 export function createFoodRoutes({ db, realtime, requireProfileAccess }) {
   const routes = new OpenAPIHono();
-
-  routes.openapi(listFoodsRoute, async (context) => {
-    const query = context.req.valid('query');
-    const { user } = context.var;
-    // Not for members: the list includes the foods of an unpublished draft.
-    await requireProfileAccess({
-      user,
-      profileId: query.profileId,
-      action: 'listFoods',
-      role: 'clinician',
-    });
-    return context.json(await listFoods(db, query), 200);
-  });
 
   routes.openapi(createFoodRoute, async (context) => {
     const { profileId, name } = context.req.valid('json');

@@ -1,6 +1,5 @@
 import { z } from '@hono/zod-openapi';
 import { idSchema, nameSchema } from '../common/fields.js';
-import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
 import { normalizeText } from '../common/text.js';
 
 export const foodNameSchema = nameSchema.refine(
@@ -11,12 +10,6 @@ export const foodNameSchema = nameSchema.refine(
 export const foodSchema = z
   .object({ id: idSchema, profileId: idSchema, name: z.string() })
   .openapi('Food');
-
-export const foodPageSchema = createPageSchema(foodSchema, 'FoodPage');
-
-export const foodListQuerySchema = createPageQuerySchema(idSchema).extend({
-  profileId: idSchema,
-});
 
 export const createFoodRequestSchema = z
   .object({ profileId: idSchema, name: foodNameSchema })

@@ -1,19 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { hashSecret } from '../../src/auth/secrets.js';
-import { createApiClient } from '../support/apiClient.js';
-import { createFamilyClient, generateEmail } from '../support/factories.js';
-import { getFailure, runInParallel } from '../support/responses.js';
-import { requestSignInCode, verifySignIn } from '../support/signIn.js';
+import { createFamilyClient, generateEmail, redeemCode } from '../support/factories.js';
+import { getFailure, runInParallel, runInSequence } from '../support/responses.js';
+import { requestSignIn, requestSignInCode, verifySignIn } from '../support/signIn.js';
 import { startSecondInstance, useTestServer } from '../support/testServer.js';
 
 const PASSWORD = 'a long passphrase';
 
 const server = useTestServer();
-
-function requestSignIn(instance, { email = generateEmail(), forwardedFor = '' }) {
-  const client = createApiClient(instance, { headers: { 'X-Forwarded-For': forwardedFor } });
-  return client.post('/auth/request', { email });
-}
 
 async function createEmailWithPassword() {
   const { user } = await createFamilyClient(server, { passwordHash: await hashSecret(PASSWORD) });
@@ -25,10 +19,10 @@ function sendIncorrectPasswords(email, attemptCount) {
 }
 
 describe('limit per account', () => {
-  it('allows 10 of 15 simultaneous sign-in requests', async () => {
+  it('allows 10 of 15 concurrent sign-in requests', async () => {
     const email = generateEmail();
 
-    await runInParallel(15, () => requestSignIn(server, { email }));
+    await runInParallel(15, () => requestSignIn(server, email));
 
     expect(server.mailer.messages).toHaveLength(10);
   });
@@ -81,7 +75,7 @@ describe('limit per account', () => {
 
 describe('limit per IP address', () => {
   it('allows 60 accounts to request a sign-in from one address', async () => {
-    await runInParallel(60, () => requestSignIn(server, {}));
+    await runInSequence(60, () => requestSignIn(server, generateEmail()));
 
     expect(server.mailer.messages).toHaveLength(60);
   });
@@ -100,13 +94,39 @@ describe('limit per IP address', () => {
     async (trustedProxyCount, firstForwardedFor, forwardedFor, expected) => {
       const instance = await startSecondInstance(server, { trustedProxyCount });
       const email = generateEmail();
-      await runInParallel(120, () =>
-        requestSignIn(instance, { email, forwardedFor: firstForwardedFor }),
+      await runInSequence(120, () =>
+        requestSignIn(instance, email, { 'X-Forwarded-For': firstForwardedFor }),
       );
 
-      const response = await requestSignIn(instance, { forwardedFor });
+      const response = await requestSignIn(instance, generateEmail(), {
+        'X-Forwarded-For': forwardedFor,
+      });
 
       expect(response.status).toBe(expected);
     },
   );
+
+  it.each([
+    ['sign-in codes', ({ user }) => verifySignIn(server, { email: user.email, code: '00000000' })],
+    ['passwords', ({ user }) => verifySignIn(server, { email: user.email, password: 'incorrect' })],
+    ['invite codes', (client) => redeemCode(client, 'ZZZZZZZZ')],
+  ])('returns 429 for another account after 120 incorrect %s', async (_, sendAttempt) => {
+    const family = await createFamilyClient(server);
+    await runInSequence(120, () => sendAttempt(family));
+
+    const response = await sendAttempt(await createFamilyClient(server));
+
+    expect(response.status).toBe(429);
+  });
+
+  it('counts a sign-in request whose mail is rejected', async () => {
+    const mailer = { sendMail: () => Promise.reject(new Error('recipient rejected')) };
+    await requestSignIn(await startSecondInstance(server, { mailer }), generateEmail());
+    const email = generateEmail();
+    await runInSequence(119, () => requestSignIn(server, email));
+
+    const response = await requestSignIn(server, generateEmail());
+
+    expect(response.status).toBe(429);
+  });
 });

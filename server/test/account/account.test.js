@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { eq, isTable } from 'drizzle-orm';
+import { isTable } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import * as schema from '../../src/db/schema/index.js';
 import {
@@ -8,6 +7,7 @@ import {
   createClinicianClient,
   createFamilyClient,
 } from '../support/factories.js';
+import { createMealLog, listMealLogs } from '../support/recordFactories.js';
 import { getFailure, listSortedStatuses } from '../support/responses.js';
 import { requestSignInCode } from '../support/signIn.js';
 import { useTestServer } from '../support/testServer.js';
@@ -108,24 +108,12 @@ describe('DELETE /account', () => {
   });
 
   it('keeps records without an author', async () => {
-    const { profile, family } = await createActiveProfile(server);
-    const mealLog = {
-      id: randomUUID(),
-      profileId: profile.id,
-      date: '2027-01-13',
-      mealType: 'lunch',
-      calmness: 4,
-      recordedAt: server.clock.now(),
-    };
-    await server.db.insert(schema.mealLogs).values({ ...mealLog, createdBy: family.user.id });
+    const { profile, clinician, family } = await createActiveProfile(server);
+    const mealLog = await createMealLog(family, profile);
 
     await family.delete('/account');
 
-    const rows = await server.db
-      .select()
-      .from(schema.mealLogs)
-      .where(eq(schema.mealLogs.id, mealLog.id));
-    expect(rows).toMatchObject([{ ...mealLog, createdBy: null }]);
+    expect(await listMealLogs(clinician, profile)).toEqual([{ ...mealLog, createdBy: null }]);
   });
 
   it.each([
@@ -148,7 +136,7 @@ describe('DELETE /account', () => {
     expect(response.body.error.message).toContain(`handed over first: ${profile.id}`);
   });
 
-  it('keeps one clinician when the last two delete their accounts simultaneously', async () => {
+  it('keeps one clinician when the last two delete their accounts concurrently', async () => {
     const { profile, clinician } = await createActiveProfile(server);
     const colleague = await addClinician(server, profile);
 

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { findUserByEmail } from '../../src/account/queries.js';
 import { hashSecret } from '../../src/auth/secrets.js';
 import { createFamilyClient, createSessionClient } from '../support/factories.js';
 import { getFailure, runInParallel } from '../support/responses.js';
@@ -105,6 +106,15 @@ describe('PUT /account/password', () => {
     const response = await setPassword(client, { password: 'x'.repeat(length) });
 
     expect(response.status).toBe(expected);
+  });
+
+  it('stores the password as an Argon2id hash', async () => {
+    const client = await createFamilyClient(server);
+
+    await setPassword(client);
+
+    const { passwordHash } = await findUserByEmail(server.db, client.user.email);
+    expect(passwordHash).toMatch(/^\$argon2id\$/);
   });
 
   it('ends every session except the current one', async () => {

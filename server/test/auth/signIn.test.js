@@ -5,7 +5,7 @@ import { sessions, signInCodes, users } from '../../src/db/schema/index.js';
 import { createApiClient } from '../support/apiClient.js';
 import { createClinicianClient, createFamilyClient, generateEmail } from '../support/factories.js';
 import { getFailure, listSortedStatuses, runInParallel } from '../support/responses.js';
-import { requestSignInCode, verifySignIn } from '../support/signIn.js';
+import { requestSignIn, requestSignInCode, verifySignIn } from '../support/signIn.js';
 import { useTestServer } from '../support/testServer.js';
 
 const PASSWORD = 'a long passphrase';
@@ -19,10 +19,9 @@ async function requestCredentials(email = generateEmail()) {
 describe('POST /auth/request', () => {
   it('returns the same response for a known and an unknown address', async () => {
     const { user } = await createFamilyClient(server);
-    const client = createApiClient(server);
 
-    const knownResponse = await client.post('/auth/request', { email: user.email });
-    const unknownResponse = await client.post('/auth/request', { email: generateEmail() });
+    const knownResponse = await requestSignIn(server, user.email);
+    const unknownResponse = await requestSignIn(server, generateEmail());
 
     expect([knownResponse.status, unknownResponse.status]).toEqual([202, 202]);
     expect(knownResponse.body).toEqual(unknownResponse.body);
@@ -37,7 +36,7 @@ describe('POST /auth/request', () => {
   it.each(['', 'name', 'a@example.org,b@example.org', 'a@example.org\r\nBcc: b@example.org'])(
     'returns 400 for email %j',
     async (email) => {
-      const response = await createApiClient(server).post('/auth/request', { email });
+      const response = await requestSignIn(server, email);
 
       expect(getFailure(response)).toEqual([400, 'validation_failed']);
     },
@@ -93,7 +92,7 @@ describe('POST /auth/verify with a code', () => {
     expect(response.status).toBe(200);
   });
 
-  it('accepts exactly one of simultaneous uses of a code', async () => {
+  it('accepts exactly one of concurrent uses of a code', async () => {
     const credentials = await requestCredentials();
 
     const responses = await runInParallel(3, () => verifySignIn(server, credentials));
@@ -165,7 +164,7 @@ describe('POST /auth/verify with a password', () => {
     expect(response.body.user).toMatchObject({ id: user.id, hasPassword: true });
   });
 
-  it('returns one response for a wrong password, an unset password and no account', async () => {
+  it('returns one response for an incorrect password, an unset password and no account', async () => {
     const withPassword = await createFamilyClient(server, {
       passwordHash: await hashSecret(PASSWORD),
     });

@@ -9,7 +9,7 @@ import {
 } from '../support/factories.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { createTemporaryDirectory } from '../support/temporaryFiles.js';
-import { useTestServer } from '../support/testServer.js';
+import { createEmptyDatabase, useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
@@ -38,6 +38,17 @@ describe('admin command line', () => {
     const result = await runAdminCommand(server, ['disable-user', '--email', 'dana']);
 
     expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('--email') });
+  });
+
+  it('refuses to run on a database with pending migrations', async () => {
+    const variables = { DATABASE_URL: await createEmptyDatabase(server) };
+
+    const result = await runAdminCommand(server, ['import-resources'], variables);
+
+    expect(result).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('npm run migrate'),
+    });
   });
 
   it('creates a clinic and its clinician, ignoring the case of names and addresses', async () => {

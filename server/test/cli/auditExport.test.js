@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
 import { exportAuditEvents } from '../../src/cli/commands/auditExport.js';
-import { auditEvents } from '../../src/db/schema/index.js';
+import { insertAuditEvents } from '../support/auditFactories.js';
 import { createActiveProfile, createFamilyClient } from '../support/factories.js';
 import { listMessages, sendMessage } from '../support/messageFactories.js';
 import { createTemporaryDirectory } from '../support/temporaryFiles.js';
@@ -16,21 +15,6 @@ async function exportEvents(options) {
   const output = path.join(await createTemporaryDirectory({}), 'audit.csv');
   const summary = await exportAuditEvents(server, { output, ...options });
   return { summary, rows: parse(await readFile(output), { bom: true, columns: true }) };
-}
-
-/** Resolves to the events' profile id. */
-async function insertEvents(times) {
-  const event = {
-    profileId: randomUUID(),
-    userRole: 'family',
-    action: 'getToday',
-    isWrite: false,
-    isAllowed: true,
-  };
-  await server.db
-    .insert(auditEvents)
-    .values(times.map((time) => ({ ...event, occurredAt: new Date(time) })));
-  return event.profileId;
 }
 
 describe('export-audit-events', () => {
@@ -55,7 +39,8 @@ describe('export-audit-events', () => {
   });
 
   it('includes the whole days of --since and --until', async () => {
-    await insertEvents([
+    const { profile, family } = await createActiveProfile(server);
+    await insertAuditEvents(server, family, profile, [
       '2026-03-01T23:59Z',
       '2026-03-02T00:00Z',
       '2026-03-03T23:59Z',
@@ -71,9 +56,10 @@ describe('export-audit-events', () => {
   });
 
   it('writes more events than one batch holds', async () => {
-    const profileId = await insertEvents(Array(5001).fill('2026-05-01T12:00Z'));
+    const { profile, family } = await createActiveProfile(server);
+    await insertAuditEvents(server, family, profile, Array(5001).fill('2026-05-01T12:00Z'));
 
-    const { rows, summary } = await exportEvents({ profile: profileId });
+    const { rows, summary } = await exportEvents({ profile: profile.id });
 
     expect(new Set(rows.map((row) => row.id)).size).toBe(5001);
     expect(summary).toMatch(/: 5001\.$/);

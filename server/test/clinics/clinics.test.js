@@ -17,7 +17,7 @@ describe('PATCH /clinic', () => {
     expect(response.body).toMatchObject({ id: clinician.user.clinicId, replyHours: expected });
   });
 
-  it('returns 403 to a family user', async () => {
+  it('returns 403 for a family user', async () => {
     const family = await createFamilyClient(server);
 
     const response = await family.patch('/clinic', { replyHours: 'Weekdays' });
@@ -65,7 +65,7 @@ describe('GET /clinic/clinicians', () => {
     },
   );
 
-  it('returns 403 to a family user', async () => {
+  it('returns 403 for a family user', async () => {
     const family = await createFamilyClient(server);
 
     const response = await family.get('/clinic/clinicians');

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { putDiaryEntry } from '../support/diaryFactories.js';
 import { createActiveProfile, createFamilyClient, generateEmail } from '../support/factories.js';
-import { createPhoto, sendMessage } from '../support/messageFactories.js';
+import { sendMessage } from '../support/messageFactories.js';
+import { createPhoto } from '../support/photoFactories.js';
 import { buildPlanFood, buildStep, createFood, saveDraft } from '../support/recordFactories.js';
 import { requestSignInCode, verifySignIn } from '../support/signIn.js';
 import { useTestServer } from '../support/testServer.js';

@@ -9,6 +9,7 @@ import {
   publishPlan,
   saveDraft,
 } from '../support/recordFactories.js';
+import { getFailure } from '../support/responses.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -87,10 +88,7 @@ describe('POST /completions', () => {
       recordedAt: LATER_RECORDED_AT,
     });
 
-    expect(response).toMatchObject({
-      status: 409,
-      body: { error: { code: 'completion_conflict' } },
-    });
+    expect(getFailure(response)).toEqual([409, 'completion_conflict']);
   });
 
   it('returns 409 for an edit that names a step of another series', async () => {
@@ -104,10 +102,7 @@ describe('POST /completions', () => {
       recordedAt: LATER_RECORDED_AT,
     });
 
-    expect(response).toMatchObject({
-      status: 409,
-      body: { error: { code: 'completion_conflict' } },
-    });
+    expect(getFailure(response)).toEqual([409, 'completion_conflict']);
   });
 
   it('returns 422 for a date two days ahead', async () => {
@@ -118,7 +113,7 @@ describe('POST /completions', () => {
       buildCompletion(profile, step, { date: '2027-01-15' }),
     );
 
-    expect(response).toMatchObject({ status: 422, body: { error: { code: 'date_in_future' } } });
+    expect(getFailure(response)).toEqual([422, 'date_in_future']);
   });
 
   it("returns 422 for another profile's step", async () => {
@@ -127,7 +122,7 @@ describe('POST /completions', () => {
 
     const response = await family.post('/completions', buildCompletion(profile, other.step));
 
-    expect(response).toMatchObject({ status: 422, body: { error: { code: 'unknown_step' } } });
+    expect(getFailure(response)).toEqual([422, 'unknown_step']);
   });
 
   it("returns 403 for the id of another member's completion", async () => {
@@ -182,7 +177,7 @@ describe('completions across plan versions', () => {
 
     const response = await family.post('/completions', buildCompletion(profile, steps[0]));
 
-    expect(response).toMatchObject({ status: 422, body: { error: { code: 'unknown_step' } } });
+    expect(getFailure(response)).toEqual([422, 'unknown_step']);
   });
 });
 

@@ -11,7 +11,7 @@ import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
-describe('DELETE /completions/:id', () => {
+describe('DELETE /completions/{id}', () => {
   it('removes the completion from the day', async () => {
     const { profile, family, step } = await createProfileWithPlan(server);
     const { id } = await createCompletion(family, profile, step);

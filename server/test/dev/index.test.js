@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { clinics, invites } from '../../src/db/schema/index.js';
-import { createFamilyClient } from '../support/factories.js';
+import { createFamilyClient, redeemCode } from '../support/factories.js';
 import { startProcess } from '../support/processes.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -15,10 +15,10 @@ async function runDevEntry() {
   return code;
 }
 
-async function redeemCode(code) {
+async function redeemAsNewFamily(code) {
   server.clock.setTime(new Date()); // The dev entry dates its invites by the system clock.
   const family = await createFamilyClient(server);
-  return family.post('/invites/redeem', { code, subjectType: 'dependent', timeZone: 'UTC' });
+  return redeemCode(family, code);
 }
 
 describe('dev/index.js', () => {
@@ -33,9 +33,9 @@ describe('dev/index.js', () => {
   });
 
   it('prints a redeemable code after the previous one is redeemed', async () => {
-    await redeemCode(await runDevEntry());
+    await redeemAsNewFamily(await runDevEntry());
 
-    const response = await redeemCode(await runDevEntry());
+    const response = await redeemAsNewFamily(await runDevEntry());
 
     expect(response.status).toBe(200);
   });

@@ -4,16 +4,15 @@ import { PATIENTS } from '../../dev/seed/patients/index.js';
 import { PLAN_TEMPLATE } from '../../dev/seed/planTemplate.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/seed/testLogins.js';
 import { createApiClient } from '../support/apiClient.js';
+import { PROHIBITED_WORD_PATTERN } from '../support/prohibitedWords.js';
 import { getToday } from '../support/recordFactories.js';
+import { verifySignIn } from '../support/signIn.js';
 import { useTestServer } from '../support/testServer.js';
-
-const PROHIBITED_WORD_PATTERN =
-  /amount|portion|calorie|weight|finished|clean plate|healthy|refused|failed|missed|overdue/i;
 
 const server = useTestServer();
 
 function verifyPassword(email) {
-  return createApiClient(server).post('/auth/verify', { email, password: TEST_PASSWORD });
+  return verifySignIn(server, { email, password: TEST_PASSWORD });
 }
 
 async function signIn(email) {

@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { putDiaryEntry } from '../support/diaryFactories.js';
 import { addMember, createActiveProfile, createFamilyClient } from '../support/factories.js';
+import { getFailure } from '../support/responses.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
-describe('PUT /diary/:date', () => {
+describe('PUT /diary/{date}', () => {
   it('returns 201 with the new entry', async () => {
     const family = await createFamilyClient(server, { name: 'Jordan' });
     const { profile } = await createActiveProfile(server, { family });
@@ -79,7 +80,7 @@ describe('PUT /diary/:date', () => {
     expect(response).toMatchObject({ status: 200, body: { id: entry.id, score: 4 } });
   });
 
-  it('keeps the newest of simultaneous writes', async () => {
+  it('keeps the newest of concurrent writes', async () => {
     const { profile, family } = await createActiveProfile(server);
 
     await Promise.all(
@@ -135,7 +136,7 @@ describe('PUT /diary/:date', () => {
     });
 
     const { body } = await family.get('/diary', { profileId: profile.id });
-    expect(response).toMatchObject({ status: 422, body: { error: { code: 'diary_edit_closed' } } });
+    expect(getFailure(response)).toEqual([422, 'diary_edit_closed']);
     expect(body.items).toMatchObject([{ score: 2 }]);
   });
 
@@ -191,7 +192,7 @@ describe('PUT /diary/:date', () => {
     });
 
     const { body } = await family.get('/diary', { profileId: profile.id });
-    expect(response).toMatchObject({ status: 403, body: { error: { code: 'forbidden' } } });
+    expect(getFailure(response)).toEqual([403, 'forbidden']);
     expect(body.items).toEqual([entry]);
   });
 

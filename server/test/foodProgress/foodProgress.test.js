@@ -154,7 +154,7 @@ describe('GET /food-progress', () => {
   });
 });
 
-describe('GET /food-progress/:id', () => {
+describe('GET /food-progress/{id}', () => {
   it('returns the best level of each day with an offer, oldest first', async () => {
     const patient = await createPatient(server);
     await logLevels(patient, 'Carrot', { '2027-01-12': 1, '2026-12-07': 0 });

@@ -69,7 +69,7 @@ describe('GET /invites', () => {
     expect(lastPage.body).toMatchObject({ items: [{ id: olderInvite.id }], nextCursor: null });
   });
 
-  it('returns 403 to a member', async () => {
+  it('returns 403 for a member', async () => {
     const { profile, family } = await createActiveProfile(server);
 
     const response = await family.get('/invites', { profileId: profile.id });
@@ -97,7 +97,7 @@ describe('POST /invites/{id}/revoke', () => {
     expect(getFailure(response)).toEqual([409, 'invite_redeemed']);
   });
 
-  it('returns 403 to an unlisted clinician', async () => {
+  it('returns 403 for an unlisted clinician', async () => {
     const { profile } = await createInvitedProfile(server);
     const invite = await createInvite(server, profile);
     const colleague = await createClinicianClient(server, { clinicId: profile.clinicId });

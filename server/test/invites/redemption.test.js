@@ -1,61 +1,27 @@
-import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { messages, profileMembers } from '../../src/db/schema/index.js';
 import {
   createActiveProfile,
   createFamilyClient,
   createInvite,
   createInvitedProfile,
+  redeemCode,
 } from '../support/factories.js';
+import { listMessages, sendMessage } from '../support/messageFactories.js';
 import { getFailure, listSortedStatuses, runInParallel } from '../support/responses.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
-function redeemCode(client, code, overrides) {
-  return client.post('/invites/redeem', {
-    code,
-    subjectType: 'dependent',
-    timeZone: 'UTC',
-    ...overrides,
-  });
-}
-
 /** Creates a profile with `createProfile`, an open invite and an unconnected `invitee`. */
-async function createInvitation(createProfile, overrides) {
+async function createProfileWithInvite(createProfile, overrides) {
   const fixture = await createProfile(server, overrides);
   const { code } = await createInvite(server, fixture.profile);
   return { ...fixture, code, invitee: await createFamilyClient(server) };
 }
 
-async function insertMessage(profile) {
-  const now = server.clock.now();
-  const [message] = await server.db
-    .insert(messages)
-    .values({
-      id: randomUUID(),
-      profileId: profile.id,
-      senderRole: 'clinician',
-      body: 'Welcome',
-      recordedAt: now,
-      sentAt: now,
-    })
-    .returning();
-  return message;
-}
-
-async function getVisibleAfterSequence({ user }) {
-  const [membership] = await server.db
-    .select()
-    .from(profileMembers)
-    .where(eq(profileMembers.userId, user.id));
-  return membership.visibleAfterSequence;
-}
-
 describe('POST /invites/redeem', () => {
   it("activates the profile on the family's local date", async () => {
-    const { invitee, code } = await createInvitation(createInvitedProfile);
+    const { invitee, code } = await createProfileWithInvite(createInvitedProfile);
 
     const response = await redeemCode(invitee, code, { timeZone: 'Pacific/Auckland' });
 
@@ -74,7 +40,7 @@ describe('POST /invites/redeem', () => {
     [' k7pm 4xwc\n', 'K7PM4XWC'],
     ['K7PM\u20114XWD\u200b', 'K7PM4XWD'],
   ])('accepts %j for code %s', async (enteredCode, code) => {
-    const { profile, invitee } = await createInvitation(createInvitedProfile);
+    const { profile, invitee } = await createProfileWithInvite(createInvitedProfile);
     await createInvite(server, profile, { code });
 
     const response = await redeemCode(invitee, enteredCode);
@@ -95,7 +61,7 @@ describe('POST /invites/redeem', () => {
     { status: 'revoked' },
     { expiresAt: new Date('2027-01-13T12:00:00Z') },
   ])('returns 410 and links nothing for an invite with %j', async (overrides) => {
-    const { profile, invitee } = await createInvitation(createInvitedProfile);
+    const { profile, invitee } = await createProfileWithInvite(createInvitedProfile);
     const { code } = await createInvite(server, profile, overrides);
 
     const response = await redeemCode(invitee, code);
@@ -105,23 +71,25 @@ describe('POST /invites/redeem', () => {
   });
 
   it('returns 410 for an archived profile', async () => {
-    const { invitee, code } = await createInvitation(createInvitedProfile, { status: 'archived' });
+    const { invitee, code } = await createProfileWithInvite(createInvitedProfile, {
+      status: 'archived',
+    });
 
     const response = await redeemCode(invitee, code);
 
     expect(getFailure(response)).toEqual([410, 'invite_unavailable']);
   });
 
-  it('returns 403 to a clinician', async () => {
-    const { clinician, code } = await createInvitation(createInvitedProfile);
+  it('returns 403 for a clinician', async () => {
+    const { clinician, code } = await createProfileWithInvite(createInvitedProfile);
 
     const response = await redeemCode(clinician, code);
 
     expect(getFailure(response)).toEqual([403, 'forbidden']);
   });
 
-  it('accepts exactly one of simultaneous redemptions of a code', async () => {
-    const { code } = await createInvitation(createInvitedProfile);
+  it('accepts exactly one of concurrent redemptions of a code', async () => {
+    const { code } = await createProfileWithInvite(createInvitedProfile);
     const clients = await runInParallel(4, () => createFamilyClient(server));
 
     const responses = await Promise.all(clients.map((client) => redeemCode(client, code)));
@@ -130,7 +98,9 @@ describe('POST /invites/redeem', () => {
   });
 
   it('requires confirmation of self on a child profile', async () => {
-    const { invitee, code } = await createInvitation(createInvitedProfile, { ageBand: 'child' });
+    const { invitee, code } = await createProfileWithInvite(createInvitedProfile, {
+      ageBand: 'child',
+    });
 
     const response = await redeemCode(invitee, code, { subjectType: 'self' });
 
@@ -138,7 +108,9 @@ describe('POST /invites/redeem', () => {
   });
 
   it('accepts the same code once self is confirmed', async () => {
-    const { invitee, code } = await createInvitation(createInvitedProfile, { ageBand: 'child' });
+    const { invitee, code } = await createProfileWithInvite(createInvitedProfile, {
+      ageBand: 'child',
+    });
     await redeemCode(invitee, code, { subjectType: 'self' });
 
     const response = await redeemCode(invitee, code, {
@@ -150,16 +122,17 @@ describe('POST /invites/redeem', () => {
   });
 
   it('gives the first member the whole thread', async () => {
-    const { profile, invitee, code } = await createInvitation(createInvitedProfile);
-    await insertMessage(profile);
+    const { profile, clinician, invitee, code } =
+      await createProfileWithInvite(createInvitedProfile);
+    await sendMessage(clinician, profile, { body: 'Welcome' });
 
     await redeemCode(invitee, code);
 
-    expect(await getVisibleAfterSequence(invitee)).toBe(0);
+    expect(await listMessages(invitee, profile)).toMatchObject([{ body: 'Welcome' }]);
   });
 
   it('returns 429 for a valid code after 10 unknown codes', async () => {
-    const { invitee, code } = await createInvitation(createInvitedProfile);
+    const { invitee, code } = await createProfileWithInvite(createInvitedProfile);
     await runInParallel(10, () => redeemCode(invitee, 'ZZZZZZZZ'));
 
     const response = await redeemCode(invitee, code);
@@ -170,7 +143,7 @@ describe('POST /invites/redeem', () => {
 
 describe('POST /invites/redeem by a later member', () => {
   it('keeps ownerUserId and activatedDate', async () => {
-    const { family, invitee, code } = await createInvitation(createActiveProfile, {
+    const { family, invitee, code } = await createProfileWithInvite(createActiveProfile, {
       activatedDate: '2026-12-01',
     });
 
@@ -185,13 +158,13 @@ describe('POST /invites/redeem by a later member', () => {
 
   it('hides earlier messages, even after the first member is removed', async () => {
     const { profile, family, clinician, invitee, code } =
-      await createInvitation(createActiveProfile);
-    const message = await insertMessage(profile);
+      await createProfileWithInvite(createActiveProfile);
+    await sendMessage(clinician, profile);
     await clinician.delete(`/profiles/${profile.id}/members/${family.user.id}`);
 
     await redeemCode(invitee, code);
 
-    expect(await getVisibleAfterSequence(invitee)).toBe(message.sequence);
+    expect(await listMessages(invitee, profile)).toEqual([]);
   });
 
   it.each([
@@ -201,10 +174,13 @@ describe('POST /invites/redeem by a later member', () => {
   ])(
     'refuses %s on a %s profile with %s and leaves the invite open',
     async (choice, subjectType, expected) => {
-      const { profile, clinician, invitee, code } = await createInvitation(createActiveProfile, {
-        subjectType,
-        ageBand: 'teen',
-      });
+      const { profile, clinician, invitee, code } = await createProfileWithInvite(
+        createActiveProfile,
+        {
+          subjectType,
+          ageBand: 'teen',
+        },
+      );
 
       const response = await redeemCode(invitee, code, { subjectType: choice });
 
@@ -214,16 +190,16 @@ describe('POST /invites/redeem by a later member', () => {
     },
   );
 
-  it('returns 409 to an existing member', async () => {
-    const { family, code } = await createInvitation(createActiveProfile);
+  it('returns 409 for an existing member', async () => {
+    const { family, code } = await createProfileWithInvite(createActiveProfile);
 
     const response = await redeemCode(family, code);
 
     expect(getFailure(response)).toEqual([409, 'already_member']);
   });
 
-  it('admits one member when two codes of a self profile are redeemed simultaneously', async () => {
-    const { profile, invitee, code } = await createInvitation(createInvitedProfile, {
+  it('admits one member when two codes of a self profile are redeemed concurrently', async () => {
+    const { profile, invitee, code } = await createProfileWithInvite(createInvitedProfile, {
       ageBand: 'teen',
     });
     const otherInvite = await createInvite(server, profile);

@@ -1,8 +1,7 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
-import { createApiClient } from '../support/apiClient.js';
 import { getFailure, runInParallel } from '../support/responses.js';
-import { verifySignIn } from '../support/signIn.js';
+import { requestSignIn, verifySignIn } from '../support/signIn.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 import { startSecondInstance, useTestServer } from '../support/testServer.js';
 
@@ -15,16 +14,12 @@ function startInstanceWithSmtp({ smtpUrl, timeoutMs }) {
   return startSecondInstance(server, { mailer, publicUrl: 'https://clinic.example.org/api/' });
 }
 
-function requestSignIn(instance) {
-  return createApiClient(instance).post('/auth/request', { email: EMAIL });
-}
-
 describe('sign-in mail over SMTP', () => {
   it('contains a link under publicUrl and the same code', async () => {
     const smtpServer = await startSmtpServer();
     const instance = await startInstanceWithSmtp(smtpServer);
 
-    await requestSignIn(instance);
+    await requestSignIn(instance, EMAIL);
 
     const linkThenCode = /https:\/\/clinic\.example\.org\/api\/sign-in\?code=(\d{8})\D.*\1/s;
     expect(smtpServer.messages).toMatchObject([
@@ -39,7 +34,7 @@ describe('sign-in mail over SMTP', () => {
 
   it('delivers a code that signs in', async () => {
     const smtpServer = await startSmtpServer();
-    await requestSignIn(await startInstanceWithSmtp(smtpServer));
+    await requestSignIn(await startInstanceWithSmtp(smtpServer), EMAIL);
     const [code] = smtpServer.messages[0].text.match(/\d{8}/);
 
     const response = await verifySignIn(server, { email: EMAIL, code });
@@ -51,9 +46,9 @@ describe('sign-in mail over SMTP', () => {
     const smtpServer = await startSmtpServer();
     const instance = await startInstanceWithSmtp(smtpServer);
     await smtpServer.close();
-    await runInParallel(10, () => requestSignIn(instance));
+    await runInParallel(10, () => requestSignIn(instance, EMAIL));
 
-    const response = await requestSignIn(instance);
+    const response = await requestSignIn(instance, EMAIL);
 
     expect(getFailure(response)).toEqual([503, 'mail_unavailable']);
   });
@@ -62,7 +57,7 @@ describe('sign-in mail over SMTP', () => {
     const { smtpUrl } = await startSmtpServer({ onConnect() {} });
     const instance = await startInstanceWithSmtp({ smtpUrl, timeoutMs: 100 });
 
-    const response = await requestSignIn(instance);
+    const response = await requestSignIn(instance, EMAIL);
 
     expect(getFailure(response)).toEqual([503, 'mail_unavailable']);
   });
@@ -86,7 +81,7 @@ describe('sign-in mail over SMTP', () => {
     });
     const instance = await startInstanceWithSmtp(smtpServer);
 
-    await requestSignIn(instance);
+    await requestSignIn(instance, EMAIL);
 
     expect(server.logLines.join('')).toContain('"responseCode":550');
     expect(server.logLines.join('')).not.toContain(EMAIL);

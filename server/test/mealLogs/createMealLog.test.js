@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { addMember, createActiveProfile } from '../support/factories.js';
-import { createPhoto } from '../support/messageFactories.js';
+import { createPhoto } from '../support/photoFactories.js';
 import {
   buildMealLog,
   createFood,
   createMealLog,
   listMealLogs,
 } from '../support/recordFactories.js';
+import { getFailure } from '../support/responses.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -154,7 +155,7 @@ describe('the foods of a meal', () => {
       buildMealLog(profile, { foods: [{ foodId: food.id, level: 1 }] }),
     );
 
-    expect(response).toMatchObject({ status: 422, body: { error: { code: 'unknown_food' } } });
+    expect(getFailure(response)).toEqual([422, 'unknown_food']);
     expect(await listMealLogs(family, profile)).toEqual([]);
   });
 });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { mealFoods, mealLogs } from '../../src/db/schema/index.js';
+import { foods, mealFoods, mealLogs } from '../../src/db/schema/index.js';
 import { addMember, createActiveProfile } from '../support/factories.js';
 import { buildMealLog, createMealLog, listMealLogs } from '../support/recordFactories.js';
+import { listSortedStatuses, runInParallel } from '../support/responses.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -40,13 +41,11 @@ describe('a repeated write', () => {
 
   it('creates one meal for concurrent requests with the same id', async () => {
     const { profile, family } = await createActiveProfile(server);
-    const requests = Array(4).fill(buildMealLog(profile));
+    const request = buildMealLog(profile);
 
-    const responses = await Promise.all(
-      requests.map((request) => family.post('/meal-logs', request)),
-    );
+    const responses = await runInParallel(4, () => family.post('/meal-logs', request));
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 200, 200, 201]);
+    expect(listSortedStatuses(responses)).toEqual([200, 200, 200, 201]);
     expect(await listMealLogs(family, profile)).toMatchObject([{ foods: [{ name: 'Pasta' }] }]);
   });
 
@@ -56,12 +55,11 @@ describe('a repeated write', () => {
 
     await family.post('/meal-logs', request);
 
-    const { body } = await clinician.get('/foods', { profileId: profile.id });
-    expect(body.items).toMatchObject([{ name: 'Penne' }]);
+    expect(await server.db.$count(foods, eq(foods.profileId, profile.id))).toBe(1);
   });
 });
 
-describe('PUT /meal-logs/:id', () => {
+describe('PUT /meal-logs/{id}', () => {
   it('replaces the fields and foods when recordedAt is newer', async () => {
     const { family, request } = await createProfileWithMeal();
 
@@ -155,7 +153,7 @@ describe('PUT /meal-logs/:id', () => {
   });
 });
 
-describe('DELETE /meal-logs/:id', () => {
+describe('DELETE /meal-logs/{id}', () => {
   it('removes the meal from the list and keeps its row', async () => {
     const { profile, family, request } = await createProfileWithMeal();
 

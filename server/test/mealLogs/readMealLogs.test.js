@@ -56,7 +56,7 @@ describe('GET /meal-logs', () => {
   });
 });
 
-describe('GET /meal-logs/:id', () => {
+describe('GET /meal-logs/{id}', () => {
   it('returns the meal to a clinician of the profile', async () => {
     const { profile, clinician, family } = await createActiveProfile(server);
     const mealLog = await createMealLog(family, profile);

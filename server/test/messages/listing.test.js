@@ -4,6 +4,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { addMember, createActiveProfile, createFamilyClient } from '../support/factories.js';
 import { listMessages, sendMessage } from '../support/messageFactories.js';
 import { listAllPages } from '../support/pages.js';
+import { runInParallel, runInSequence } from '../support/responses.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -42,15 +43,22 @@ describe('GET /messages', () => {
 
   it('pages through more than a page of concurrent sends without a gap or a repeat', async () => {
     const { profile, family, clinician } = await createActiveProfile(server);
-    const sentMessages = await Promise.all(
-      Array.from({ length: 60 }, () => sendMessage(clinician, profile)),
-    );
+    const sentMessages = await runInParallel(10, () => sendMessage(clinician, profile));
 
-    const messages = await listAllPages(family, '/messages', { profileId: profile.id });
+    const messages = await listAllPages(family, '/messages', { profileId: profile.id, limit: 3 });
 
     expect(messages).toEqual(
       sentMessages.sort((first, second) => second.sequence - first.sequence),
     );
+  });
+
+  it('returns 50 messages by default', async () => {
+    const { profile, family } = await createActiveProfile(server);
+    await runInSequence(51, () => sendMessage(family, profile));
+
+    const messages = await listMessages(family, profile);
+
+    expect(messages).toHaveLength(50);
   });
 
   it('keeps the next page stable when a message arrives between requests', async () => {
@@ -105,11 +113,11 @@ describe('GET /messages', () => {
     expect(messages).toMatchObject([{ senderId: null, senderName: null, senderRole: 'family' }]);
   });
 
-  it('answers 403 to another family', async () => {
+  it('returns 403 for another family', async () => {
     const { profile } = await createActiveProfile(server);
-    const outsider = await createFamilyClient(server);
+    const otherFamily = await createFamilyClient(server);
 
-    const response = await outsider.get('/messages', { profileId: profile.id });
+    const response = await otherFamily.get('/messages', { profileId: profile.id });
 
     expect(response.status).toBe(403);
   });

@@ -76,7 +76,7 @@ describe('POST /messages/read', () => {
     expect(response.body.lastReadSequence).toBe(secondMessage.sequence);
   });
 
-  it("answers 404 to another profile's lastMessageId", async () => {
+  it("returns 404 for another profile's lastMessageId", async () => {
     const { profile, family } = await createActiveProfile(server);
     const other = await createActiveProfile(server);
     const { id } = await sendMessage(other.family, other.profile);

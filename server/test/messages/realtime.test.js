@@ -6,15 +6,15 @@ import {
   markMessageRead,
   sendMessage,
 } from '../support/messageFactories.js';
-import { connectSocket, recordEvents, waitForEvent } from '../support/sockets.js';
+import {
+  connectSocket,
+  recordEvents,
+  waitForEvent,
+  waitForPendingEvents,
+} from '../support/sockets.js';
 import { startSecondInstance, useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
-
-/** A socket's packets arrive in order, so every earlier event precedes this acknowledgement. */
-function waitForPendingEvents(socket) {
-  return socket.emitWithAck('message:send', {});
-}
 
 describe('message:send', () => {
   it('acknowledges with the stored message', async () => {
@@ -29,10 +29,10 @@ describe('message:send', () => {
   it('makes a later POST of the same message a repeat', async () => {
     const { profile, family } = await createActiveProfile(server);
     const socket = await connectSocket(server, family);
-    const input = buildMessage(profile);
-    const { message } = await socket.emitWithAck('message:send', input);
+    const request = buildMessage(profile);
+    const { message } = await socket.emitWithAck('message:send', request);
 
-    const response = await family.post('/messages', input);
+    const response = await family.post('/messages', request);
 
     expect(response).toMatchObject({ status: 200, body: message });
   });
@@ -51,7 +51,7 @@ describe('message:send', () => {
     },
   );
 
-  it('refuses an outsider and stores nothing', async () => {
+  it('refuses another family and stores nothing', async () => {
     const { profile, family } = await createActiveProfile(server);
     const other = await createActiveProfile(server);
     const socket = await connectSocket(server, other.family);

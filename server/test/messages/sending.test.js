@@ -2,13 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import { addMember, createActiveProfile, createClinicianClient } from '../support/factories.js';
-import {
-  buildMessage,
-  createPhoto,
-  listMessages,
-  sendMessage,
-  uploadPhoto,
-} from '../support/messageFactories.js';
+import { buildMessage, listMessages, sendMessage } from '../support/messageFactories.js';
+import { createPhoto, uploadPhoto } from '../support/photoFactories.js';
+import { getFailure, listSortedStatuses, runInParallel } from '../support/responses.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -20,13 +16,13 @@ describe('POST /messages', () => {
       title: 'Dietitian',
     });
     const { profile } = await createActiveProfile(server, { clinician });
-    const input = buildMessage(profile, { body: '  That is a big step.\n' });
+    const request = buildMessage(profile, { body: '  That is a big step.\n' });
 
-    const response = await clinician.post('/messages', input);
+    const response = await clinician.post('/messages', request);
 
     expect(response.status).toBe(201);
     expect(response.body).toEqual({
-      id: input.id,
+      id: request.id,
       profileId: profile.id,
       sequence: expect.any(Number),
       senderId: clinician.user.id,
@@ -46,7 +42,7 @@ describe('POST /messages', () => {
     ['an older', '2027-01-13T11:00:00Z', 'original'],
     ['an equal', '2027-01-13T11:30:00Z', 'original'],
     ['a newer', '2027-01-13T11:31:00Z', 'changed'],
-  ])('answers 200 to a stored id with %s recordedAt', async (_, recordedAt, expectedBody) => {
+  ])('returns 200 for a stored id with %s recordedAt', async (_, recordedAt, expectedBody) => {
     const { profile, family } = await createActiveProfile(server);
     const { id, sequence } = await sendMessage(family, profile, { body: 'original' });
 
@@ -60,11 +56,11 @@ describe('POST /messages', () => {
 
   it('stores concurrent repeats once', async () => {
     const { profile, family } = await createActiveProfile(server);
-    const input = buildMessage(profile);
+    const request = buildMessage(profile);
 
-    const responses = await Promise.all([1, 2, 3].map(() => family.post('/messages', input)));
+    const responses = await runInParallel(3, () => family.post('/messages', request));
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 200, 201]);
+    expect(listSortedStatuses(responses)).toEqual([200, 200, 201]);
   });
 
   it('stores text, a photo and text once each and in order when a queue is replayed', async () => {
@@ -115,7 +111,7 @@ describe('POST /messages', () => {
     ['is blank', '  '],
     ['exceeds 4,000 characters', 'a'.repeat(4001)],
     ['contains NUL', 'a\0b'],
-  ])('answers 400 when body %s', async (_, body) => {
+  ])('returns 400 when body %s', async (_, body) => {
     const { profile, family } = await createActiveProfile(server);
 
     const response = await family.post('/messages', buildMessage(profile, { body }));
@@ -124,7 +120,7 @@ describe('POST /messages', () => {
     expect(response.body.error.message).toMatch(/^body: /);
   });
 
-  it('answers 422 to a photoId that was never uploaded', async () => {
+  it('returns 422 for a photoId that was never uploaded', async () => {
     const { profile, family } = await createActiveProfile(server);
 
     const response = await family.post(
@@ -132,10 +128,10 @@ describe('POST /messages', () => {
       buildMessage(profile, { photoId: randomUUID() }),
     );
 
-    expect(response).toMatchObject({ status: 422, body: { error: { code: 'unknown_photo' } } });
+    expect(getFailure(response)).toEqual([422, 'unknown_photo']);
   });
 
-  it("answers 422 to another member's photoId", async () => {
+  it("returns 422 for another member's photoId", async () => {
     const { profile, family } = await createActiveProfile(server);
     const photo = await createPhoto(await addMember(server, profile), profile);
 
@@ -144,7 +140,7 @@ describe('POST /messages', () => {
     expect(response.status).toBe(422);
   });
 
-  it("answers 422 to another profile's photoId", async () => {
+  it("returns 422 for another profile's photoId", async () => {
     const { profile, family } = await createActiveProfile(server);
     const sibling = await createActiveProfile(server, { family });
     const photo = await createPhoto(family, sibling.profile);

@@ -8,6 +8,7 @@ import {
 } from '../support/factories.js';
 import { sendMessage } from '../support/messageFactories.js';
 import { listAllPages } from '../support/pages.js';
+import { runInParallel } from '../support/responses.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -17,7 +18,7 @@ async function createInbox(messageCounts) {
   const clinician = await createClinicianClient(server);
   for (const [displayName, messageCount] of Object.entries(messageCounts)) {
     const { profile, family } = await createActiveProfile(server, { clinician, displayName });
-    await Promise.all(Array.from({ length: messageCount }, () => sendMessage(family, profile)));
+    await runInParallel(messageCount, () => sendMessage(family, profile));
   }
   return clinician;
 }

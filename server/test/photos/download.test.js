@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import { createApiClient } from '../support/apiClient.js';
 import { addMember, createActiveProfile } from '../support/factories.js';
-import { createPhoto, sendMessage } from '../support/messageFactories.js';
+import { sendMessage } from '../support/messageFactories.js';
+import { createPhoto } from '../support/photoFactories.js';
 import { createMealLog } from '../support/recordFactories.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -15,7 +16,7 @@ async function createProfileWithPhoto() {
   return { profile, family, clinician, photoId, photoUrl };
 }
 
-describe('GET /photos/:id', () => {
+describe('GET /photos/{id}', () => {
   it('serves an uncacheable JPEG to the care team', async () => {
     const { clinician, photoUrl } = await createProfileWithPhoto();
 
@@ -41,7 +42,7 @@ describe('GET /photos/:id', () => {
     expect(response.status).toBe(200);
   });
 
-  it('answers 403 to a later member for the photo of an earlier message', async () => {
+  it('returns 403 to a later member for the photo of an earlier message', async () => {
     const { profile, family, photoId, photoUrl } = await createProfileWithPhoto();
     const { sequence } = await sendMessage(family, profile, { photoId });
     const laterMember = await addMember(server, profile, { visibleAfterSequence: sequence });
@@ -51,7 +52,7 @@ describe('GET /photos/:id', () => {
     expect(response.status).toBe(403);
   });
 
-  it('answers 403 to another member for the photo of a deleted meal', async () => {
+  it('returns 403 to another member for the photo of a deleted meal', async () => {
     const { profile, family, photoId, photoUrl } = await createProfileWithPhoto();
     const member = await addMember(server, profile);
     const mealLog = await createMealLog(family, profile, { photoId });
@@ -62,7 +63,7 @@ describe('GET /photos/:id', () => {
     expect(response.status).toBe(403);
   });
 
-  it.each(['family', 'clinician'])("answers 403 to another profile's %s", async (role) => {
+  it.each(['family', 'clinician'])("returns 403 for another profile's %s", async (role) => {
     const { photoUrl } = await createProfileWithPhoto();
     const other = await createActiveProfile(server);
 
@@ -71,7 +72,7 @@ describe('GET /photos/:id', () => {
     expect(response.status).toBe(403);
   });
 
-  it('answers 403 to the uploader once the profile is archived', async () => {
+  it('returns 403 for the uploader once the profile is archived', async () => {
     const { profile, family, photoUrl } = await createProfileWithPhoto();
     await archiveProfile(server.db, profile.id);
 
@@ -80,7 +81,7 @@ describe('GET /photos/:id', () => {
     expect(response.status).toBe(403);
   });
 
-  it('answers 401 without a session', async () => {
+  it('returns 401 without a session', async () => {
     const { photoUrl } = await createProfileWithPhoto();
 
     const response = await createApiClient(server).get(photoUrl);
@@ -88,7 +89,7 @@ describe('GET /photos/:id', () => {
     expect(response.status).toBe(401);
   });
 
-  it('answers 404 to an unknown id', async () => {
+  it('returns 404 for an unknown id', async () => {
     const { family } = await createActiveProfile(server);
 
     const response = await family.get(`/photos/${randomUUID()}`);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createActiveProfile, createFamilyClient } from '../support/factories.js';
-import { buildImage, createPhoto, uploadPhoto } from '../support/messageFactories.js';
+import { buildImage, createPhoto, uploadPhoto } from '../support/photoFactories.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -55,7 +55,7 @@ describe.each(['full', 'thumbnail'])('the %s image', (size) => {
   });
 });
 
-describe('PUT /photos/:id', () => {
+describe('PUT /photos/{id}', () => {
   it.each([
     ['full', { width: 2048, height: 1024 }],
     ['thumbnail', { width: 640, height: 320 }],
@@ -73,7 +73,7 @@ describe('PUT /photos/:id', () => {
     expect(await sharp(output).metadata()).toMatchObject({ format: 'jpeg' });
   });
 
-  it('answers 200 to a repeat and keeps the stored image', async () => {
+  it('returns 200 for a repeat and keeps the stored image', async () => {
     const { profile, family } = await createActiveProfile(server);
     const photo = await createPhoto(family, profile, { bytes: jpegBytes });
 
@@ -89,7 +89,7 @@ describe('PUT /photos/:id', () => {
     ['a text file named .jpg', 'Shopping list'],
     ['an empty file', ''],
     ['a truncated JPEG', jpegBytes.subarray(0, 1000)],
-  ])('answers 422 to %s', async (_, bytes) => {
+  ])('returns 422 for %s', async (_, bytes) => {
     const { profile, family } = await createActiveProfile(server);
 
     const response = await uploadPhoto(family, profile, { bytes });
@@ -101,7 +101,7 @@ describe('PUT /photos/:id', () => {
     });
   });
 
-  it('answers 413 to an image of more than 50 megapixels', async () => {
+  it('returns 413 for an image of more than 50 megapixels', async () => {
     const { profile, family } = await createActiveProfile(server);
     const bytes = await buildImage({ width: 10_000, height: 5001 }).jpeg().toBuffer();
 
@@ -111,7 +111,7 @@ describe('PUT /photos/:id', () => {
     expect(response.body.error.message).toBe('file: exceeds 50000000 pixels');
   });
 
-  it.each([10_485_761, 12_000_000])('answers 413 to a file of %i bytes', async (byteCount) => {
+  it.each([10_485_761, 12_000_000])('returns 413 for a file of %i bytes', async (byteCount) => {
     const { profile, family } = await createActiveProfile(server);
 
     const response = await uploadPhoto(family, profile, {
@@ -122,7 +122,7 @@ describe('PUT /photos/:id', () => {
     expect(response.body.error.message).toBe('file: exceeds 10485760 bytes');
   });
 
-  it('answers 400 when the file field is text', async () => {
+  it('returns 400 when the file field is text', async () => {
     const { profile, family } = await createActiveProfile(server);
     const form = new FormData();
     form.set('file', '[object Object]');
@@ -132,7 +132,7 @@ describe('PUT /photos/:id', () => {
     expect(response.status).toBe(400);
   });
 
-  it("answers 403 to the id of another profile's photo", async () => {
+  it("returns 403 for the id of another profile's photo", async () => {
     const { profile, family } = await createActiveProfile(server);
     const other = await createActiveProfile(server);
     const { id } = await createPhoto(other.family, other.profile);
@@ -142,7 +142,7 @@ describe('PUT /photos/:id', () => {
     expect(response.status).toBe(403);
   });
 
-  it('answers 403 to another family', async () => {
+  it('returns 403 for another family', async () => {
     const { profile } = await createActiveProfile(server);
 
     const response = await uploadPhoto(await createFamilyClient(server), profile);

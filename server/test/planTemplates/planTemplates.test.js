@@ -1,33 +1,16 @@
-import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { foods } from '../../src/db/schema/index.js';
 import {
   createClinicianClient,
   createFamilyClient,
   createInvitedProfile,
 } from '../support/factories.js';
 import { createFood, publishPracticePlan, saveDraft } from '../support/recordFactories.js';
+import { buildTemplate, createTemplate } from '../support/templateFactories.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
-
-function buildTemplate(overrides) {
-  return {
-    id: randomUUID(),
-    name: 'Crunchy chain',
-    routineText: 'Meals at the table',
-    foods: [
-      { name: 'Crackers', category: 'safe', targetLevel: 5 },
-      { name: 'Toast', category: 'chain', targetLevel: 3, chainFromName: 'crackers' },
-    ],
-    steps: [{ kind: 'practice', title: 'Toast tower', foodName: 'Toast', weekdays: [1, 3] }],
-    ...overrides,
-  };
-}
-
-async function createTemplate(clinician, overrides) {
-  const { body } = await clinician.post('/plan-templates', buildTemplate(overrides));
-  return body;
-}
 
 function applyTemplate(clinician, template, profile) {
   return clinician.post(`/plan-templates/${template.id}/apply`, {
@@ -72,9 +55,11 @@ describe('POST /plan-templates', () => {
 
   it('returns 400 for two foods with the same normalized name', async () => {
     const clinician = await createClinicianClient(server);
-    const foods = ['Toast', 'toast'].map((name) => ({ name, category: 'safe', targetLevel: 5 }));
+    const template = buildTemplate({
+      foods: ['Toast', 'toast'].map((name) => ({ name, category: 'safe', targetLevel: 5 })),
+    });
 
-    const response = await clinician.post('/plan-templates', buildTemplate({ foods }));
+    const response = await clinician.post('/plan-templates', template);
 
     expect(response.status).toBe(400);
   });
@@ -105,7 +90,7 @@ describe('GET /plan-templates', () => {
   });
 });
 
-describe('DELETE /plan-templates/:id', () => {
+describe('DELETE /plan-templates/{id}', () => {
   it('removes the template from the list', async () => {
     const clinician = await createClinicianClient(server);
     const template = await createTemplate(clinician);
@@ -116,7 +101,7 @@ describe('DELETE /plan-templates/:id', () => {
   });
 });
 
-describe('POST /plan-templates/:id/apply', () => {
+describe('POST /plan-templates/{id}/apply', () => {
   it("saves a draft that reuses the profile's foods and creates the others", async () => {
     const { profile, clinician } = await createInvitedProfile(server);
     const crackers = await createFood(clinician, profile, 'CRACKERS');
@@ -151,9 +136,7 @@ describe('POST /plan-templates/:id/apply', () => {
     const response = await applyTemplate(clinician, template, profile);
 
     expect(response.status).toBe(409);
-    expect(await clinician.get('/foods', { profileId: profile.id })).toMatchObject({
-      body: { items: [] },
-    });
+    expect(await server.db.$count(foods, eq(foods.profileId, profile.id))).toBe(0);
   });
 
   it('returns 404 for an unknown template', async () => {

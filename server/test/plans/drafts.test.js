@@ -11,6 +11,7 @@ import {
   publishPracticePlan,
   saveDraft,
 } from '../support/recordFactories.js';
+import { getFailure } from '../support/responses.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -150,7 +151,7 @@ describe('PUT /plans/draft', () => {
       buildDraft(profile, buildOverrides({ food, otherFood })),
     );
 
-    expect(response).toMatchObject({ status: 422, body: { error: { code: 'unknown_food' } } });
+    expect(getFailure(response)).toEqual([422, 'unknown_food']);
   });
 });
 

@@ -10,6 +10,7 @@ import {
   publishPracticePlan,
   saveDraft,
 } from '../support/recordFactories.js';
+import { getFailure } from '../support/responses.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -67,7 +68,7 @@ describe('POST /plans/publish', () => {
 
     const response = await clinician.post('/plans/publish', { profileId: profile.id, revision: 1 });
 
-    expect(response).toMatchObject({ status: 422, body: { error: { code: 'plan_invalid' } } });
+    expect(getFailure(response)).toEqual([422, 'plan_invalid']);
     expect(response.body.error.problems).toEqual([
       { code: 'chain_source_missing', foodId: food.id, seriesId: null },
       { code: 'step_weekdays_missing', foodId: null, seriesId: step.seriesId },

@@ -7,11 +7,10 @@ import {
   publishPlan,
   saveDraft,
 } from '../support/recordFactories.js';
+import { getFailure, listSortedStatuses } from '../support/responses.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
-
-const CONFLICT_RESPONSE = { status: 409, body: { error: { code: 'revision_conflict' } } };
 
 async function createCareTeam() {
   const { profile, clinician } = await createInvitedProfile(server);
@@ -25,7 +24,7 @@ describe('saving a draft', () => {
 
     const response = await clinician.put('/plans/draft', buildDraft(profile, { revision: 0 }));
 
-    expect(response).toMatchObject(CONFLICT_RESPONSE);
+    expect(getFailure(response)).toEqual([409, 'revision_conflict']);
     expect(await getDraft(clinician, profile)).toMatchObject({ routineText: 'Colleague' });
   });
 
@@ -38,7 +37,7 @@ describe('saving a draft', () => {
       buildDraft(profile, { revision: 0, routineText: 'Second device' }),
     );
 
-    expect(response).toMatchObject(CONFLICT_RESPONSE);
+    expect(getFailure(response)).toEqual([409, 'revision_conflict']);
   });
 
   it('returns the saved draft for a retry of the same request', async () => {
@@ -58,7 +57,7 @@ describe('saving a draft', () => {
       [clinician, colleague].map((client) => client.put('/plans/draft', buildDraft(profile))),
     );
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+    expect(listSortedStatuses(responses)).toEqual([200, 409]);
   });
 });
 
@@ -70,7 +69,7 @@ describe('publishing', () => {
 
     const response = await clinician.post('/plans/publish', { profileId: profile.id, revision });
 
-    expect(response).toMatchObject(CONFLICT_RESPONSE);
+    expect(getFailure(response)).toEqual([409, 'revision_conflict']);
   });
 
   it("returns the published plan for a retry and leaves a colleague's later draft", async () => {
@@ -97,7 +96,7 @@ describe('publishing', () => {
     );
 
     const { body } = await clinician.get('/plans', { profileId: profile.id });
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+    expect(listSortedStatuses(responses)).toEqual([200, 409]);
     expect(body.items).toMatchObject([
       { version: 2, status: 'active' },
       { version: 1, status: 'superseded' },
@@ -109,6 +108,6 @@ describe('publishing', () => {
 
     const response = await clinician.post('/plans/publish', { profileId: profile.id, revision: 0 });
 
-    expect(response).toMatchObject({ status: 409, body: { error: { code: 'no_draft' } } });
+    expect(getFailure(response)).toEqual([409, 'no_draft']);
   });
 });

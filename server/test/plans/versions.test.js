@@ -35,7 +35,7 @@ describe('GET /plans', () => {
   });
 });
 
-describe('GET /plans/:id', () => {
+describe('GET /plans/{id}', () => {
   it('returns a superseded version with its content unchanged', async () => {
     const { profile, clinician } = await createActiveProfile(server);
     const { plan } = await publishPracticePlan(clinician, profile);
@@ -59,7 +59,7 @@ describe('GET /plans/:id', () => {
 
 describe.each([
   ['GET /plans', (client, { profileId }) => client.get('/plans', { profileId })],
-  ['GET /plans/:id', (client, { id }) => client.get(`/plans/${id}`)],
+  ['GET /plans/{id}', (client, { id }) => client.get(`/plans/${id}`)],
   ['GET /plans/draft', (client, { profileId }) => client.get('/plans/draft', { profileId })],
   ['PUT /plans/draft', (client, plan) => client.put('/plans/draft', plan)],
   ['POST /plans/publish', (client, plan) => client.post('/plans/publish', plan)],

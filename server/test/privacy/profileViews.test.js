@@ -1,25 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { auditEvents } from '../../src/db/schema/index.js';
+import { insertAuditEvents } from '../support/auditFactories.js';
 import { addClinician, createActiveProfile, createFamilyClient } from '../support/factories.js';
 import { listMessages } from '../support/messageFactories.js';
 import { listAllPages } from '../support/pages.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
-
-async function insertViews({ user }, profile, times) {
-  const event = {
-    userId: user.id,
-    userRole: user.role,
-    profileId: profile.id,
-    action: 'getToday',
-    isWrite: false,
-    isAllowed: true,
-  };
-  await server.db
-    .insert(auditEvents)
-    .values(times.map((time) => ({ ...event, occurredAt: new Date(time) })));
-}
 
 /** Omits the views of `client`, whose request is itself a view. */
 async function listOtherViews(client, profile, limit) {
@@ -56,7 +42,7 @@ describe('GET /profile-views', () => {
     const { profile, family, clinician } = await createActiveProfile(server, {
       timeZone: 'America/Los_Angeles',
     });
-    await insertViews(clinician, profile, [
+    await insertAuditEvents(server, clinician, profile, [
       '2026-10-31T23:59:00-07:00',
       '2026-11-01T00:00:00-07:00',
       '2026-11-01T23:59:00-08:00',
@@ -71,13 +57,13 @@ describe('GET /profile-views', () => {
   it.each([1, 2, 50])('pages through tied and sparse views with limit %i', async (limit) => {
     const { profile, family, clinician } = await createActiveProfile(server);
     const colleague = await addClinician(server, profile);
-    await insertViews(clinician, profile, [
+    await insertAuditEvents(server, clinician, profile, [
       '2027-01-12T08:00Z',
       '2027-01-12T09:00Z',
       '2026-06-03T09:00Z',
       '2026-06-02T09:00Z',
     ]);
-    await insertViews(colleague, profile, ['2027-01-12T09:00Z', '2025-03-01T09:00Z']);
+    await insertAuditEvents(server, colleague, profile, ['2027-01-12T09:00Z', '2025-03-01T09:00Z']);
 
     const views = await listOtherViews(family, profile, limit);
 
@@ -116,11 +102,11 @@ describe('GET /profile-views', () => {
     expect(await listOtherViews(family, profile)).toEqual([]);
   });
 
-  it('answers 403 to another family', async () => {
+  it('returns 403 for another family', async () => {
     const { profile } = await createActiveProfile(server);
-    const outsider = await createFamilyClient(server);
+    const otherFamily = await createFamilyClient(server);
 
-    const response = await outsider.get('/profile-views', { profileId: profile.id });
+    const response = await otherFamily.get('/profile-views', { profileId: profile.id });
 
     expect(response.status).toBe(403);
   });

@@ -53,7 +53,7 @@ describe('PUT /profiles/{id}/clinicians/{userId}', () => {
     expect(getFailure(response)).toEqual([404, 'not_found']);
   });
 
-  it('returns 403 to a colleague who adds their own id', async () => {
+  it('returns 403 for a colleague who adds their own id', async () => {
     const { profile } = await createActiveProfile(server);
     const colleague = await createClinicianClient(server, { clinicId: profile.clinicId });
 
@@ -82,7 +82,7 @@ describe('DELETE /profiles/{id}/clinicians/{userId}', () => {
     expect(getFailure(response)).toEqual([409, 'last_clinician']);
   });
 
-  it('keeps one clinician when the last two leave simultaneously', async () => {
+  it('keeps one clinician when the last two leave concurrently', async () => {
     const { profile, clinician } = await createActiveProfile(server);
     const clients = [clinician, await addClinician(server, profile)];
 
@@ -114,7 +114,7 @@ describe('DELETE /profiles/{id}/members/{userId}', () => {
     expect(body).toMatchObject({ status: 'active', ownerUserId: secondMember.user.id });
   });
 
-  it('returns the profile to invited when the last members are removed simultaneously', async () => {
+  it('returns the profile to invited when the last members are removed concurrently', async () => {
     const { profile, clinician, family } = await createActiveProfile(server);
     const members = [family, await addMember(server, profile)];
 
@@ -124,7 +124,7 @@ describe('DELETE /profiles/{id}/members/{userId}', () => {
     expect(body).toMatchObject({ status: 'invited', ownerUserId: null, members: [] });
   });
 
-  it('returns 403 to another member', async () => {
+  it('returns 403 for another member', async () => {
     const { profile, family } = await createActiveProfile(server);
     const secondMember = await addMember(server, profile);
 

@@ -15,7 +15,7 @@ import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
-function buildProfileInput(overrides) {
+function buildProfile(overrides) {
   return {
     id: randomUUID(),
     displayName: 'Noor',
@@ -29,13 +29,13 @@ describe('POST /profiles', () => {
   it('creates an invited profile with the caller as its care team', async () => {
     const clinician = await createClinicianClient(server, { name: 'Dana' });
     const { id: clinicianId, clinicId } = clinician.user;
-    const input = buildProfileInput({ safetyNote: 'Peanut allergy' });
+    const request = buildProfile({ safetyNote: 'Peanut allergy' });
 
-    const response = await clinician.post('/profiles', input);
+    const response = await clinician.post('/profiles', request);
 
     expect(response.status).toBe(201);
     expect(response.body).toEqual({
-      ...input,
+      ...request,
       clinicId,
       subjectType: null,
       status: 'invited',
@@ -48,11 +48,11 @@ describe('POST /profiles', () => {
     });
   });
 
-  it('creates one profile for simultaneous repeats', async () => {
+  it('creates one profile for concurrent repeats', async () => {
     const clinician = await createClinicianClient(server);
-    const input = buildProfileInput();
+    const request = buildProfile();
 
-    const responses = await runInParallel(3, () => clinician.post('/profiles', input));
+    const responses = await runInParallel(3, () => clinician.post('/profiles', request));
 
     expect(listSortedStatuses(responses)).toEqual([200, 200, 201]);
   });
@@ -61,15 +61,15 @@ describe('POST /profiles', () => {
     const { profile } = await createInvitedProfile(server);
     const colleague = await createClinicianClient(server, { clinicId: profile.clinicId });
 
-    const response = await colleague.post('/profiles', buildProfileInput({ id: profile.id }));
+    const response = await colleague.post('/profiles', buildProfile({ id: profile.id }));
 
     expect(getFailure(response)).toEqual([403, 'forbidden']);
   });
 
-  it('returns 403 to a family user', async () => {
+  it('returns 403 for a family user', async () => {
     const family = await createFamilyClient(server);
 
-    const response = await family.post('/profiles', buildProfileInput());
+    const response = await family.post('/profiles', buildProfile());
 
     expect(getFailure(response)).toEqual([403, 'forbidden']);
   });
@@ -79,7 +79,7 @@ describe('POST /profiles', () => {
 
     const response = await clinician.post(
       '/profiles',
-      buildProfileInput({ displayName: 'x'.repeat(81) }),
+      buildProfile({ displayName: 'x'.repeat(81) }),
     );
 
     expect(response.body.error.message).toMatch(/^displayName: .*80/);
@@ -139,7 +139,7 @@ describe('GET /profiles/{id}', () => {
     expect(response.body.clinicianIds).toEqual([clinician.user.id]);
   });
 
-  it('returns 403 to another family', async () => {
+  it('returns 403 for another family', async () => {
     const { profile } = await createActiveProfile(server);
     const { family: otherFamily } = await createActiveProfile(server);
 

@@ -125,7 +125,7 @@ describe('message notification', () => {
     ]);
   });
 
-  it("goes to the thread's other users, not to the sender or an outsider", async () => {
+  it("goes to the thread's other users, not to the sender or another family", async () => {
     const { gateway, instance, profile, family, clinician } = await createProfileWithGateway();
     await registerPushToken(family);
     await registerPushToken(await createFamilyClient(instance));

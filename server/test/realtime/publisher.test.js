@@ -8,6 +8,7 @@ import {
   createClinicianClient,
   createFamilyClient,
   createInvite,
+  redeemCode,
 } from '../support/factories.js';
 import { connectSocket, recordEvents, waitForEvent } from '../support/sockets.js';
 import { startSecondInstance, useTestServer } from '../support/testServer.js';
@@ -103,7 +104,7 @@ describe('access changes on open sockets', () => {
     const invitee = await createFamilyClient(server);
     const socket = await connectRemoteSocket(invitee);
 
-    await invitee.post('/invites/redeem', { code, subjectType: 'dependent', timeZone: 'UTC' });
+    await redeemCode(invitee, code);
 
     expect(await listReceivedProbes({ socket, client: invitee, profile })).toEqual(['payload']);
   });

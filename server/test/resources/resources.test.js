@@ -3,6 +3,7 @@ import { resources } from '../../src/db/schema/index.js';
 import { importResources } from '../../src/resources/importResources.js';
 import { createFamilyClient } from '../support/factories.js';
 import { listAllPages } from '../support/pages.js';
+import { PROHIBITED_WORD_PATTERN } from '../support/prohibitedWords.js';
 import { createTemporaryDirectory } from '../support/temporaryFiles.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -100,8 +101,6 @@ describe('bundled articles', () => {
 
     const text = JSON.stringify(await listArticles());
 
-    expect(text).not.toMatch(
-      /amount|portion|calorie|weight|finished|clean plate|healthy|refused|failed|missed|overdue/i,
-    );
+    expect(text).not.toMatch(PROHIBITED_WORD_PATTERN);
   });
 });

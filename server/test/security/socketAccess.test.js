@@ -2,7 +2,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
-import { connectSocket, recordEvents, waitForEvent } from '../support/sockets.js';
+import {
+  connectSocket,
+  recordEvents,
+  waitForEvent,
+  waitForPendingEvents,
+} from '../support/sockets.js';
 import {
   ACCESS_REVOCATIONS,
   CLIENT_EVENT_ACCESS,
@@ -98,8 +103,7 @@ describe.each(Object.entries(SERVER_EVENT_ACCESS))('%s', (eventName, access) => 
     if (response.body.error?.code !== 'profile_archived') {
       await broadcast;
     }
-    // Packets keep their order, so this acknowledgement follows any delivery of the broadcast.
-    await socket.emitWithAck('message:send', {});
+    await waitForPendingEvents(socket);
     return payloads.length;
   }
 

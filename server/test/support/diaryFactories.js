@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getSuccessBody } from './responses.js';
 
 /** Sends an entry that was written on the evening of its `date`, and returns the response. */
 export function putDiaryEntry(client, profile, { date = '2027-01-13', ...overrides } = {}) {
@@ -14,6 +15,6 @@ export function putDiaryEntry(client, profile, { date = '2027-01-13', ...overrid
 
 export async function createDiaryEntries(client, profile, scoreByDate) {
   for (const [date, score] of Object.entries(scoreByDate)) {
-    await putDiaryEntry(client, profile, { date, score });
+    await getSuccessBody(putDiaryEntry(client, profile, { date, score }));
   }
 }

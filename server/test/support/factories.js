@@ -111,3 +111,9 @@ export function createInvite(server, profile, overrides) {
     ...overrides,
   });
 }
+
+/** Resolves to the response. Here, `overrides` are request fields. */
+export function redeemCode(client, code, overrides) {
+  const request = { code, subjectType: 'dependent', timeZone: 'UTC', ...overrides };
+  return client.post('/invites/redeem', request);
+}

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
-import { expect } from 'vitest';
+import { getSuccessBody } from './responses.js';
 
 export function buildMessage(profile, overrides) {
   return {
@@ -12,10 +11,8 @@ export function buildMessage(profile, overrides) {
   };
 }
 
-export async function sendMessage(client, profile, overrides) {
-  const response = await client.post('/messages', buildMessage(profile, overrides));
-  expect(response.status).toBe(201);
-  return response.body;
+export function sendMessage(client, profile, overrides) {
+  return getSuccessBody(client.post('/messages', buildMessage(profile, overrides)));
 }
 
 export function markMessageRead(client, message) {
@@ -25,23 +22,4 @@ export function markMessageRead(client, message) {
 export async function listMessages(client, profile) {
   const response = await client.get('/messages', { profileId: profile.id });
   return response.body.items;
-}
-
-/** Returns a sharp instance of a solid image. */
-export function buildImage({ width = 40, height = 20, background = 'orange' } = {}) {
-  return sharp({ create: { width, height, background, channels: 4 } });
-}
-
-/** Resolves to the response. The file is always declared as a JPEG, whatever `bytes` holds. */
-export async function uploadPhoto(client, profile, { id = randomUUID(), bytes } = {}) {
-  const content = bytes ?? (await buildImage().jpeg().toBuffer());
-  const form = new FormData();
-  form.set('file', new File([content], 'photo.jpg', { type: 'image/jpeg' }));
-  return client.put(`/photos/${id}?profileId=${profile.id}`, form);
-}
-
-export async function createPhoto(client, profile, overrides) {
-  const response = await uploadPhoto(client, profile, overrides);
-  expect(response.status).toBe(201);
-  return response.body;
 }

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { expect, onTestFinished } from 'vitest';
+import { getSuccessBody } from './responses.js';
 
 /**
  * Runs a gorush mock on loopback until the test ends. It appends each request to `requests`, and
@@ -29,8 +30,7 @@ export async function startPushGateway({ status = 200, isUnresponsive = false } 
 
 /** Resolves to the registered token. */
 export async function registerPushToken(client, overrides) {
-  const input = { platform: 'android', token: randomUUID(), ...overrides };
-  const response = await client.put('/push/token', input);
-  expect(response.status).toBe(204);
-  return input.token;
+  const request = { platform: 'android', token: randomUUID(), ...overrides };
+  await getSuccessBody(client.put('/push/token', request));
+  return request.token;
 }

@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createActiveProfile } from './factories.js';
+import { getSuccessBody } from './responses.js';
 
 // These factories go through the API, so `overrides` are request fields and results are responses.
 
 const DEFAULT_ENTRY_FIELDS = { date: '2027-01-13', recordedAt: '2027-01-13T12:00:00Z' };
-
-async function getSuccessBody(responsePromise) {
-  const { status, body } = await responsePromise;
-  if (status >= 300) {
-    throw new Error(`expected a 2xx response, received ${status}: ${JSON.stringify(body)}`);
-  }
-  return body;
-}
 
 export function createFood(clinician, profile, name) {
   return getSuccessBody(clinician.post('/foods', { profileId: profile.id, name }));

@@ -1,3 +1,12 @@
+/** Resolves to the body of a 2xx response, so that a factory fails where its request does. */
+export async function getSuccessBody(responsePromise) {
+  const { status, body } = await responsePromise;
+  if (status >= 300) {
+    throw new Error(`expected a 2xx response, received ${status}: ${JSON.stringify(body)}`);
+  }
+  return body;
+}
+
 /** Returns `[status, code]`, so that one assertion checks both. */
 export function getFailure(response) {
   return [response.status, response.body.error?.code];
@@ -8,5 +17,12 @@ export function listSortedStatuses(responses) {
 }
 
 export function runInParallel(taskCount, runTask) {
-  return Promise.all(Array.from({ length: taskCount }, (_, index) => runTask(index)));
+  return Promise.all(Array.from({ length: taskCount }, () => runTask()));
+}
+
+/** For many requests: in parallel, they can exceed the pool's timeout on a slow machine. */
+export async function runInSequence(taskCount, runTask) {
+  for (let index = 0; index < taskCount; index += 1) {
+    await runTask();
+  }
 }

@@ -30,3 +30,8 @@ export function recordEvents(socket, eventName) {
   socket.on(eventName, (payload) => payloads.push(payload));
   return payloads;
 }
+
+/** A socket's packets arrive in order, so every earlier event precedes this acknowledgement. */
+export function waitForPendingEvents(socket) {
+  return socket.emitWithAck('message:send', {});
+}

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import { dropLocalDatabase, ensureLocalDatabase } from '../../dev/localDatabases.js';
 import { createLogger } from '../../src/common/logger.js';
 import { createDatabase } from '../../src/db/database.js';
 import { rateLimits } from '../../src/db/schema/index.js';
@@ -69,4 +70,11 @@ export async function startSecondInstance(server, overrides) {
     await db.$client.end();
   });
   return { ...server, ...instance, db };
+}
+
+/** Resolves to the URL of a database without migrations, which is dropped when the test ends. */
+export function createEmptyDatabase(server) {
+  const databaseName = `${server.databaseName}_empty`;
+  onTestFinished(() => dropLocalDatabase(databaseName));
+  return ensureLocalDatabase(databaseName);
 }

@@ -5,6 +5,7 @@ import {
   createActiveProfile,
   createFamilyClient,
   createInvite,
+  redeemCode,
 } from '../support/factories.js';
 import {
   createCompletion,
@@ -23,11 +24,7 @@ describe('a second caregiver', () => {
     const { code } = await createInvite(server, profile);
     const secondCaregiver = await createFamilyClient(server);
 
-    await secondCaregiver.post('/invites/redeem', {
-      code,
-      subjectType: 'dependent',
-      timeZone: 'UTC',
-    });
+    await redeemCode(secondCaregiver, code);
 
     expect(await getToday(secondCaregiver, profile)).toMatchObject({ mealLogs: [mealLog] });
   });

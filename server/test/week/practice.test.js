@@ -112,7 +112,7 @@ describe('GET /week practice', () => {
     expect(week.practice.scheduledCount).toBe(7);
   });
 
-  it.each(['routine', 'safe', 'note'])('ignores a ticked %s step', async (kind) => {
+  it.each(['routine', 'safe', 'note'])('ignores a completed %s step', async (kind) => {
     const patient = await createPatient(server);
     const plan = await publishPlanAt(server, patient, '2027-01-01', {
       foods: [buildPlanFood(patient.food)],
@@ -152,7 +152,7 @@ describe('GET /week practice', () => {
     },
   );
 
-  it('counts a step once when it is ticked before a publish on the same day', async () => {
+  it('counts a step once when it is completed before a publish on the same day', async () => {
     const patient = await createPatient(server, { weekdays: [3] });
     await completeStep(patient, '2027-01-13');
     await republishStep(patient, '2027-01-13T15:00:00Z', [3]);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addDaysToDate, listDates } from '../../src/common/dates.js';
 import { addMember } from '../support/factories.js';
@@ -20,38 +20,38 @@ const SERIES_IDS = STEP_KINDS.map(() => randomUUID());
 
 const server = useTestServer();
 
-const dateArbitrary = fc.constantFrom(...listDates('2027-01-04', '2027-01-13'));
-const levelArbitrary = fc.integer({ min: 0, max: 5 });
-const seriesIndexArbitrary = fc.nat(STEP_KINDS.length - 1);
+const dateArbitrary = fastCheck.constantFrom(...listDates('2027-01-04', '2027-01-13'));
+const levelArbitrary = fastCheck.integer({ min: 0, max: 5 });
+const seriesIndexArbitrary = fastCheck.nat(STEP_KINDS.length - 1);
 
-const completionArbitrary = fc.record({
-  memberIndex: fc.nat(1),
+const completionArbitrary = fastCheck.record({
+  memberIndex: fastCheck.nat(1),
   stepIndex: seriesIndexArbitrary,
   date: dateArbitrary,
-  state: fc.constantFrom('done', 'done', 'done', 'skipped'),
+  state: fastCheck.constantFrom('done', 'done', 'done', 'skipped'),
   levelReached: levelArbitrary,
 });
 
-const versionArbitrary = fc.record({
+const versionArbitrary = fastCheck.record({
   date: dateArbitrary,
-  category: fc.constantFrom('explore', 'safe'),
+  category: fastCheck.constantFrom('explore', 'safe'),
   targetLevel: levelArbitrary,
-  steps: fc.uniqueArray(
-    fc.record({
+  steps: fastCheck.uniqueArray(
+    fastCheck.record({
       seriesIndex: seriesIndexArbitrary,
-      weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
+      weekdays: fastCheck.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
     }),
     { minLength: 1, maxLength: STEP_KINDS.length, selector: (step) => step.seriesIndex },
   ),
-  completions: fc.array(completionArbitrary, { maxLength: 6 }),
+  completions: fastCheck.array(completionArbitrary, { maxLength: 6 }),
 });
 
-const scenarioArbitrary = fc.record({
+const scenarioArbitrary = fastCheck.record({
   activatedDate: dateArbitrary,
-  levelByDate: fc.dictionary(dateArbitrary, levelArbitrary, { maxKeys: 3 }),
-  versions: fc
+  levelByDate: fastCheck.dictionary(dateArbitrary, levelArbitrary, { maxKeys: 3 }),
+  versions: fastCheck
     .array(versionArbitrary, { minLength: 2, maxLength: 3 })
-    .map((versions) => versions.toSorted((left, right) => left.date.localeCompare(right.date))),
+    .map((versions) => versions.toSorted((first, second) => first.date.localeCompare(second.date))),
 });
 
 function publishVersion(patient, { date, category, targetLevel, steps }) {
@@ -93,7 +93,7 @@ async function getFiguresBefore(patient, date) {
 
 describe('GET /week properties', { timeout: TIMEOUT_MS }, () => {
   it('keeps the percentage of the week and of each day within 0 to 100', async () => {
-    const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+    const property = fastCheck.asyncProperty(scenarioArbitrary, async (scenario) => {
       const patient = await createScenario(scenario);
 
       const week = await getWeek(patient);
@@ -105,11 +105,11 @@ describe('GET /week properties', { timeout: TIMEOUT_MS }, () => {
       }
     });
 
-    await fc.assert(property, PROPERTY_OPTIONS);
+    await fastCheck.assert(property, PROPERTY_OPTIONS);
   });
 
   it("never changes an earlier day's figures on a publish", async () => {
-    const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+    const property = fastCheck.asyncProperty(scenarioArbitrary, async (scenario) => {
       const lastVersion = scenario.versions.at(-1);
       const patient = await createScenario({
         ...scenario,
@@ -122,6 +122,6 @@ describe('GET /week properties', { timeout: TIMEOUT_MS }, () => {
       expect(await getFiguresBefore(patient, lastVersion.date)).toEqual(expectedFigures);
     });
 
-    await fc.assert(property, PROPERTY_OPTIONS);
+    await fastCheck.assert(property, PROPERTY_OPTIONS);
   });
 });

@@ -55,7 +55,6 @@ export const OPERATION_ACCESS = {
   revokeInvite: [200, CARE_TEAM],
   redeemInvite: [200, ANY_FAMILY],
 
-  listFoods: [200, CARE_TEAM],
   createFood: [201, CARE_TEAM],
   renameFood: [200, CARE_TEAM],
   getPlanDraft: [200, CARE_TEAM],

@@ -15,7 +15,8 @@ import {
   createInvitedProfile,
   createSessionClient,
 } from '../../support/factories.js';
-import { buildImage, createPhoto, sendMessage } from '../../support/messageFactories.js';
+import { sendMessage } from '../../support/messageFactories.js';
+import { buildImage, createPhoto } from '../../support/photoFactories.js';
 import {
   buildPlanFood,
   buildPracticeStep,
@@ -26,21 +27,17 @@ import {
   saveDraft,
 } from '../../support/recordFactories.js';
 import { getSessionId } from '../../support/signIn.js';
+import { createTemplate } from '../../support/templateFactories.js';
 import { useTestServer } from '../../support/testServer.js';
 import { MARKER, RECORD_MARKER } from './markers.js';
 import { backUpTables } from './tables.js';
 
 export const PASSWORD = `${MARKER} password`;
 
-export function buildTemplate() {
+export function buildMarkedTemplate() {
   const food = { name: MARKER, category: 'explore', targetLevel: 3 };
   const step = { kind: 'practice', title: MARKER, weekdays: [1], foodName: MARKER };
   return { id: randomUUID(), name: MARKER, routineText: MARKER, foods: [food], steps: [step] };
-}
-
-async function createTemplate(clinician) {
-  const response = await clinician.post('/plan-templates', buildTemplate());
-  return response.body;
 }
 
 async function createPlans({ profile, clinician }) {
@@ -75,7 +72,7 @@ async function createRecords(server, { profile, clinician, family }, { date, lev
     diaryEntry: (await putDiaryEntry(family, profile, entry)).body,
     message: await sendMessage(family, profile, { body: RECORD_MARKER, photoId: photo.id }),
     invite: await createInvite(server, profile),
-    template: await createTemplate(clinician),
+    template: await createTemplate(clinician, buildMarkedTemplate()),
   };
 }
 

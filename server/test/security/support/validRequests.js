@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildMessage } from '../../support/messageFactories.js';
 import { buildCompletion, buildMealLog } from '../../support/recordFactories.js';
-import { buildTemplate, PASSWORD } from './fixture.js';
+import { buildMarkedTemplate, PASSWORD } from './fixture.js';
 import { MARKED_TEXT, MARKER } from './markers.js';
 
 // Later than every recordedAt of the fixture, so a write to a stored id is an edit.
@@ -60,7 +60,6 @@ function buildPlanRequests({ profile, food, plan, planContent, draft, template }
   const query = { profileId: profile.id };
   const currentRevision = { ...query, revision: draft.revision };
   return {
-    listFoods: { query },
     createFood: { body: { ...query, name: MARKER } },
     renameFood: { path: { id: food.id }, body: { name: MARKER } },
     getPlanDraft: { query },
@@ -70,7 +69,7 @@ function buildPlanRequests({ profile, food, plan, planContent, draft, template }
     listPlans: { query },
     getPlan: { path: { id: plan.id } },
     listPlanTemplates: {},
-    createPlanTemplate: { body: buildTemplate() },
+    createPlanTemplate: { body: buildMarkedTemplate() },
     deletePlanTemplate: { path: { id: template.id } },
     applyPlanTemplate: { path: { id: template.id }, body: currentRevision },
   };
