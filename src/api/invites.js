@@ -3,7 +3,7 @@
 
 /**
  * @param {ApiClient} client
- * @param {components['schemas']['Redemption']} redemption
+ * @param {components['schemas']['RedemptionRequest']} redemption
  * @returns {Promise<components['schemas']['Profile']>}
  */
 export async function redeemInvite(client, redemption) {
@@ -23,10 +23,10 @@ export async function listInvites(client, params) {
 
 /**
  * @param {ApiClient} client
- * @param {components['schemas']['InviteInput']} input
+ * @param {components['schemas']['InviteRequest']} request
  */
-export async function createInvite(client, input) {
-  await client.post('/invites', input);
+export async function createInvite(client, request) {
+  await client.post('/invites', request);
 }
 
 /**

@@ -3,7 +3,7 @@
 
 /**
  * @param {ApiClient} client
- * @param {components['schemas']['MessageInput']} message
+ * @param {components['schemas']['MessageRequest']} message
  * @returns {Promise<components['schemas']['Message']>}
  */
 export async function createMessage(client, message) {
@@ -23,7 +23,7 @@ export async function listMessages(client, params) {
 
 /**
  * @param {ApiClient} client
- * @param {components['schemas']['MessageReadInput']} readPosition
+ * @param {components['schemas']['MessageReadRequest']} readPosition
  */
 export async function markMessagesRead(client, readPosition) {
   await client.post('/messages/read', readPosition);

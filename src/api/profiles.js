@@ -13,7 +13,7 @@ export async function getProfile(client, { profileId }) {
 
 /**
  * @param {ApiClient} client
- * @param {components['schemas']['ProfileInput']} profile
+ * @param {components['schemas']['ProfileRequest']} profile
  * @returns {Promise<{ isCreated: boolean }>} False for a repeat, which changes nothing.
  */
 export async function createProfile(client, profile) {

@@ -12,7 +12,7 @@ export async function getPushConfig(client) {
 
 /**
  * @param {ApiClient} client
- * @param {components['schemas']['PushTokenInput']} device
+ * @param {components['schemas']['PushTokenRequest']} device
  */
 export async function registerPushToken(client, device) {
   await client.put('/push/token', device);
