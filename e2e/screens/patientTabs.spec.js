@@ -1,5 +1,5 @@
 import { createActiveProfile } from '../../server/test/support/factories.js';
-import { abortRequests } from '../support/faults.js';
+import { abortRequests, stallRequests } from '../support/faults.js';
 import { expect, test } from '../support/fixtures.js';
 import { openPatientTab } from '../support/progressActions.js';
 import { captureScreen, captureScreenVariants } from '../support/screenshots.js';
@@ -42,6 +42,17 @@ for (const { label, pathname, heading, emptyText } of TABS) {
 
       await expect(page.getByText(emptyText)).toBeVisible();
       await captureScreen(page, `${screenshotName}-empty`);
+    });
+
+    test('loading', async ({ server, openApp }) => {
+      const { clinician } = await createActiveProfile(server);
+      const page = await openApp(clinician.user);
+      await stallRequests(page, pathname);
+
+      await openPatientTab(page, 'Milo', label);
+
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+      await captureScreen(page, `${screenshotName}-loading`);
     });
 
     test('error', async ({ server, openApp }) => {

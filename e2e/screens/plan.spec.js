@@ -10,31 +10,10 @@ import {
 } from '../../server/test/support/recordFactories.js';
 import { openPatient, selectPatientAction } from '../support/clinicianActions.js';
 import { abortRequests, stallRequests } from '../support/faults.js';
-import { expect, test as baseTest } from '../support/fixtures.js';
-import {
-  getRoutineField,
-  openPlanEditor,
-  selectPlanMenuItem,
-  selectPlanTab,
-} from '../support/planActions.js';
+import { expect } from '../support/fixtures.js';
+import { getRoutineField, openPlanEditor, selectPlanTab } from '../support/planActions.js';
+import { test } from '../support/planFixtures.js';
 import { captureScreen, captureScreenVariants } from '../support/screenshots.js';
-
-const test = baseTest.extend({
-  /** The editor of the demo patient Milo. */
-  async editorPage({ openDemoApp }, provideFixture) {
-    const page = await openDemoApp('dana@example.org');
-    await openPlanEditor(page);
-    await provideFixture(page);
-  },
-
-  /** The editor of a patient without a plan, in a clinic without templates. */
-  async emptyEditorPage({ server, openApp }, provideFixture) {
-    const { clinician } = await createActiveProfile(server);
-    const page = await openApp(clinician.user);
-    await openPlanEditor(page);
-    await provideFixture(page);
-  },
-});
 
 async function duplicateFirstStep(page) {
   await selectPlanTab(page, 'Steps');
@@ -194,58 +173,5 @@ test.describe('Plan review', () => {
 
     await expect(page.getByRole('radio', { name: 'Keep both' })).toBeChecked();
     await captureScreenVariants(page, 'plan-conflict');
-  });
-});
-
-test.describe('Plan versions', () => {
-  test('list', async ({ editorPage: page }) => {
-    await selectPlanMenuItem(page, 'Published versions');
-
-    await expect(page.getByRole('button', { name: 'Version 1' })).toBeVisible();
-    await captureScreenVariants(page, 'plan-versions');
-  });
-
-  test('earlier version', async ({ editorPage: page }) => {
-    await selectPlanMenuItem(page, 'Published versions');
-
-    await page.getByRole('button', { name: 'Version 1' }).click();
-
-    await expect(page.getByRole('heading', { name: 'Mealtime routine' })).toBeVisible();
-    await captureScreenVariants(page, 'plan-version');
-  });
-});
-
-test.describe('Plan templates', () => {
-  test('list', async ({ editorPage: page }) => {
-    await selectPlanMenuItem(page, 'Start from a template');
-
-    await expect(page.getByRole('button', { name: 'First weeks' })).toBeVisible();
-    await captureScreen(page, 'plan-templates');
-  });
-
-  test('empty', async ({ emptyEditorPage: page }) => {
-    await page.getByRole('button', { name: 'Start from a clinic template' }).click();
-
-    await expect(page.getByText('No templates yet')).toBeVisible();
-    await captureScreen(page, 'plan-templates-empty');
-  });
-
-  test('template', async ({ editorPage: page }) => {
-    await selectPlanMenuItem(page, 'Start from a template');
-
-    await page.getByRole('button', { name: 'First weeks' }).click();
-
-    await expect(page.getByRole('button', { name: 'Use this template' })).toBeVisible();
-    await expect(page.getByRole('img', { name: /^Veggie straws/ })).toBeVisible();
-    await captureScreen(page, 'plan-template');
-  });
-
-  test('form', async ({ editorPage: page }) => {
-    await selectPlanMenuItem(page, 'Save as a template');
-
-    await page.getByLabel('Template name').fill("Milo's crunchy chain");
-
-    await expect(page.getByText("This mentions the patient's name.").first()).toBeVisible();
-    await captureScreenVariants(page, 'plan-template-form');
   });
 });

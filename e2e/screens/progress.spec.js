@@ -112,6 +112,22 @@ test.describe('week', () => {
   });
 });
 
+test.describe('history', () => {
+  test('offline with a pending meal', async ({ server, openApp }) => {
+    const { family } = await createPatient(server);
+    const page = await openApp(family.user);
+    await openHistory(page);
+    await page.getByText('Nothing here yet').waitFor();
+    await page.context().setOffline(true);
+
+    await logMeal(page, { Carrot: 'Touched' });
+
+    await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Lunch .*Pending/ })).toBeVisible();
+    await captureScreen(page, 'history-pending');
+  });
+});
+
 test.describe('food', () => {
   test('default', async ({ openDemoApp }) => {
     const page = await openDemoApp('jordan@example.org');
@@ -130,6 +146,17 @@ test.describe('food', () => {
 
     await expect(page.getByText('Meals and practice with this food')).toBeVisible();
     await captureScreen(page, 'food-empty');
+  });
+
+  test('loading', async ({ server, openApp }) => {
+    const { family, food } = await createPatient(server);
+    const page = await openApp(family.user);
+    await stallRequests(page, `/food-progress/${food.id}`);
+
+    await openFood(page, 'Carrot');
+
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await captureScreen(page, 'food-loading');
   });
 
   test('error', async ({ server, openApp }) => {

@@ -23,6 +23,13 @@ async function saveScreenshot(page, name) {
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
 }
 
+async function saveOfflineScreenshot(page, name) {
+  const isOnline = await page.evaluate(() => navigator.onLine);
+  await page.context().setOffline(true);
+  await saveScreenshot(page, name);
+  await page.context().setOffline(!isOnline);
+}
+
 async function listAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -36,12 +43,13 @@ export async function captureScreen(page, name) {
   expect(await listAccessibilityViolations(page)).toEqual([]);
 }
 
-/** Like `captureScreen`, and also saves the screen at 320 and 430 points and at 200% text. */
+/** Like `captureScreen`, plus variants: offline, 320 and 430 points wide, and 200% text. */
 export async function captureScreenVariants(page, name) {
   await captureScreen(page, name);
+  await saveOfflineScreenshot(page, `variants/${name}-offline`);
   for (const { suffix, width, height, textScale } of VARIANTS) {
     await page.setViewportSize({ width, height });
     await setTextScale(page, textScale);
-    await saveScreenshot(page, `${name}-${suffix}`);
+    await saveScreenshot(page, `variants/${name}-${suffix}`);
   }
 }
