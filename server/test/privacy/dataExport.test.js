@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
+import { formatExportCsv } from '../../src/privacy/dataExport.js';
 import { archiveProfile } from '../../src/profiles/lifecycle.js';
 import { putDiaryEntry } from '../support/diaryFactories.js';
 import { addMember, createActiveProfile, createFamilyClient } from '../support/factories.js';
@@ -138,5 +139,16 @@ describe('GET /account/export', () => {
     const { entryRows } = await exportRows(clinician);
 
     expect(entryRows).toEqual([]);
+  });
+});
+
+describe('formatExportCsv', () => {
+  it('writes one header and each row once when the rows span several batches', async () => {
+    const types = Array.from({ length: 1001 }, (_, index) => `Row ${index}`);
+    const rows = types.map((type) => ({ type }));
+
+    const csv = await formatExportCsv({ name: 'Zoë' }, rows);
+
+    expect(parse(csv, { bom: true }).map(([type]) => type)).toEqual(['Type', 'Account', ...types]);
   });
 });
