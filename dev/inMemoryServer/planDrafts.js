@@ -12,7 +12,7 @@ export function findPlanByStatus(db, profileId, status) {
 }
 
 /** A row of `db.planWrites` is `{ profileId, revision, requestKey?, plan? }`. */
-export function getRevision(db, profileId) {
+function getRevision(db, profileId) {
   const rows = [...db.plans, ...db.planWrites].filter((row) => row.profileId === profileId);
   return Math.max(0, ...rows.map((row) => row.revision));
 }

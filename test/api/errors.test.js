@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 
 import { classifyFailure, getErrorCode } from '../../src/api/errors';
 
-function createResponseError(status, data) {
+function buildResponseError(status, data) {
   return new AxiosError('Request failed', null, null, null, { status, data });
 }
 
@@ -16,7 +16,7 @@ it.each([
   [429, 'rate_limited', 'transient'],
   [503, 'mail_unavailable', 'transient'],
 ])('classifies %i %s as %s', (status, code, expectedKind) => {
-  const error = createResponseError(status, { error: { code } });
+  const error = buildResponseError(status, { error: { code } });
 
   expect(classifyFailure(error)).toBe(expectedKind);
   expect(getErrorCode(error)).toBe(code);
@@ -25,7 +25,7 @@ it.each([
 it.each([
   ['a network error', 'network_unavailable', new AxiosError('', AxiosError.ERR_NETWORK)],
   ['a timeout', 'network_unavailable', new AxiosError('', AxiosError.ECONNABORTED)],
-  ["a proxy's error page", 'unknown', createResponseError(502, '<html></html>')],
+  ["a proxy's error page", 'unknown', buildResponseError(502, '<html></html>')],
   ['an error outside axios', 'unknown', new TypeError('undefined is not a function')],
 ])('classifies %s as transient with code %s', (description, expectedCode, error) => {
   expect(classifyFailure(error)).toBe('transient');

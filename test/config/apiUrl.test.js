@@ -19,13 +19,13 @@ it('accepts http in a development build', () => {
   expect(getApiUrl()).toBe('http://localhost:3000');
 });
 
-it('refuses http in a release build', () => {
+it('rejects http in a release build', () => {
   configureBuild({ apiUrl: 'http://api.example.org', isRelease: true });
 
   expect(getApiUrl).toThrow('EXPO_PUBLIC_API_URL must use https in a release build');
 });
 
-it.each(['', 'api.example.org', 'https://'])('refuses "%s"', (apiUrl) => {
+it.each(['', 'api.example.org', 'https://'])('rejects "%s"', (apiUrl) => {
   configureBuild({ apiUrl, isRelease: false });
 
   expect(getApiUrl).toThrow('EXPO_PUBLIC_API_URL must be an absolute HTTP(S) URL');

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { useActiveProfile } from '../../src/context/ActiveProfileContext';
-import { setAppState } from '../support/appState';
+import { suspendApp } from '../support/appState';
 import { createActiveProfile } from '../support/factories';
 import { renderDataHook } from '../support/renderDataHook';
 import { createFamilyFixture, listRequests } from '../support/testServer';
@@ -72,10 +72,9 @@ describe('time zone', () => {
   it('is sent on return to the foreground after the device changed zone', async () => {
     const { server, user, profile } = createFamilyFixture({ timeZone: 'Europe/Oslo' });
     await renderDataHook(useActiveProfile, { server, user });
-    await setAppState('background');
     mockDeviceTimeZone('America/Denver');
 
-    await setAppState('active');
+    await suspendApp(1_000);
 
     await waitFor(() => expect(profile.timeZone).toBe('America/Denver'));
   });

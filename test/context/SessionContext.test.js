@@ -24,8 +24,6 @@ async function renderExpiredSessionWithUnsentMeal() {
   return { ...fixture, ...app };
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('sign-in', () => {
   it('verifies a code for the address that requested it before a cold start', async () => {
     const server = createTestServer();
@@ -98,11 +96,21 @@ describe('sign-in', () => {
 });
 
 describe('launch', () => {
-  it('is unavailable while the secure store throws, and recovers on retry', async () => {
-    const { session, services, restartApp } = await renderDataHook(useMe, createFamilyFixture());
-    jest.spyOn(services.secureStore, 'getItem').mockRejectedValueOnce(new Error('locked'));
-    await restartApp();
+  async function restartWithLockedSecureStore() {
+    const app = await renderDataHook(useMe, createFamilyFixture());
+    jest.spyOn(app.services.secureStore, 'getItem').mockRejectedValueOnce(new Error('locked'));
+    await app.restartApp();
+    return app;
+  }
+
+  it('is unavailable when the secure store throws', async () => {
+    const { session } = await restartWithLockedSecureStore();
+
     expect(session.current.status).toBe('unavailable');
+  });
+
+  it('restores the session on a retry after a secure store error', async () => {
+    const { session } = await restartWithLockedSecureStore();
 
     await act(() => session.current.restoreSession());
 
@@ -190,7 +198,6 @@ describe('sign-out', () => {
   });
 
   it('is not undone by a throttled cache save or a late acknowledgement', async () => {
-    jest.useFakeTimers();
     const { server, user, profile } = createFamilyFixture();
     const { session, saveMeal } = await renderTodayData({ server, user, profile });
     const releaseResponses = delayResponses(server, 'POST /meal-logs');

@@ -12,8 +12,7 @@ import {
   createPlan,
 } from '../support/factories';
 import { isDocumentedRoute, listContractViolations } from '../support/openApiContract';
-import { createTestClient } from '../support/outboxFixture';
-import { createFamilyFixture } from '../support/testServer';
+import { createFamilyFixture, createTestClient } from '../support/testServer';
 
 const PROFILE_ID = randomUUID();
 const STEP_ID = randomUUID();

@@ -3,8 +3,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { useCurrentDate } from '../../src/hooks/useCurrentDate';
 import { setAppState } from '../support/appState';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 11, 31, 23, 59, 30) }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date(2026, 11, 31, 23, 59, 30)));
 
 it.each([
   [29_999, '2026-12-31'],

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
-import { setAppState } from '../support/appState';
+import { setAppState, suspendApp } from '../support/appState';
 import { createClinician } from '../support/factories';
 import { fillField, pressButton, pressControl, setSwitch } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -24,15 +24,6 @@ function createPasscodeServices(promptResults = []) {
 function renderClinicianApp(services) {
   const server = createTestServer();
   return renderApp({ server, user: createClinician(server), services });
-}
-
-/** Backdates the background event. A future time would delay the cache's throttled write. */
-async function suspendApp(durationMs) {
-  const backgroundTimeMs = Date.now() - durationMs;
-  const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(backgroundTimeMs);
-  await setAppState('background');
-  dateSpy.mockRestore();
-  await setAppState('active');
 }
 
 async function openSettingsRow(name) {
@@ -84,7 +75,7 @@ describe('at a cold start', () => {
     await screen.findByText(LOCK_TITLE);
     services.localAuthentication.hasPasscode.mockResolvedValue(false);
 
-    await suspendApp(0);
+    await suspendApp();
 
     expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
   });

@@ -37,7 +37,7 @@ it.each([
     { liveRecords: [LIVE_MESSAGE, { id: 'meal', fields: { note: 'write 1' } }] },
     { incorrectFinalRecords: 1 },
   ],
-])('counts %s', (_, storedData, expectedDefects) => {
+])('counts %s', (description, storedData, expectedDefects) => {
   const defects = countDefects(WRITES, { ...CORRECT_DATA, ...storedData });
 
   expect(defects).toEqual({ ...NO_DEFECTS, ...expectedDefects });

@@ -5,12 +5,7 @@ import { useSocketEvent } from '../../src/hooks/useSocketEvent';
 import { createMealLog } from '../support/factories';
 import { renderDataHook } from '../support/renderDataHook';
 import { renderTodayData } from '../support/renderTodayData';
-import { createFamilyFixture } from '../support/testServer';
-
-function publishProfileChange({ server, profile }) {
-  const payload = { profileId: profile.id };
-  return act(async () => server.publishEvent(profile.id, 'profile:changed', payload));
-}
+import { createFamilyFixture, publishProfileChange } from '../support/testServer';
 
 function closeSockets(server) {
   return act(async () => server.socketConnections.forEach((connection) => connection.close()));

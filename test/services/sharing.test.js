@@ -25,7 +25,6 @@ function getSharedSnapshot() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   printToFileAsync.mockImplementation(async ({ html }) => {
     getPrintedFile().write(html);
     return { uri: getPrintedFile().uri };
@@ -36,10 +35,7 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 describe('createSharing', () => {
   it('passes a message to the share sheet', async () => {

@@ -15,3 +15,10 @@ export async function setAppState(appState) {
   AppState.currentState = appState;
   await act(async () => DeviceEventEmitter.emit(CHANGE_EVENT, appState));
 }
+
+/** Moves the app to the background for `durationMs`, during which no timer runs, and back. */
+export async function suspendApp(durationMs = 0) {
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + durationMs);
+  await setAppState('active');
+}

@@ -1,14 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createSession } from '../../dev/inMemoryServer/accounts';
-import { createHttpAdapter } from '../../dev/inMemoryServer/httpAdapter';
-import { createApiClient } from '../../src/api/client';
 import { checkHealth } from '../../src/api/health';
 import { createEncryptedStorage } from '../../src/services/encryptedStorage';
 import { sendOutboxItem } from '../../src/services/outbox/itemSender';
 import { openOutbox } from '../../src/services/outbox/outbox';
 import { nodeCrypto } from './nodeCrypto';
-import { createFamilyFixture } from './testServer';
+import { createFamilyFixture, createTestClient } from './testServer';
 
 export const RETRY_DELAY_MS = 1_000;
 
@@ -18,12 +15,6 @@ export async function createTestStorage() {
   const encryptionKey = await nodeCrypto.generateKey();
   const options = { storage: disk, crypto: nodeCrypto, encryptionKey, keyPrefix: 'user/' };
   return { disk, storage: createEncryptedStorage(options) };
-}
-
-/** Returns an API client of the in-memory `server`, anonymous without `user`. */
-export function createTestClient(server, user) {
-  const token = user && createSession(server.db, user).token;
-  return createApiClient({ token, adapter: createHttpAdapter(server) });
 }
 
 /** Opens a caregiver's outbox, without React, against a new test server. */

@@ -5,8 +5,8 @@ import {
   findPlanByStatus,
   replaceDraft,
 } from '../../dev/inMemoryServer/planDrafts';
-import { createActiveProfile, createClinician, createPlan } from './factories';
-import { createTestServer } from './testServer';
+import { createPlan } from './factories';
+import { createClinicianFixture } from './testServer';
 
 export function buildContent(fields) {
   return { routineText: '', foods: [], steps: [], ...fields };
@@ -43,9 +43,7 @@ export function buildStep(title, fields) {
 
 /** Returns `{ server, user, profile, plan }` for a clinician whose patient has an active plan. */
 export function createPlanFixture(profileFields) {
-  const server = createTestServer();
-  const user = createClinician(server);
-  const profile = createActiveProfile(server, { clinicians: [user], ...profileFields });
+  const { server, user, profile } = createClinicianFixture(profileFields);
   const plan = createPlan(server, {
     profile,
     routineText: 'Maya eats at six',

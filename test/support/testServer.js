@@ -1,5 +1,10 @@
+import { act } from '@testing-library/react-native';
+
 import { createInMemoryServer } from '../../dev/inMemoryServer';
-import { createActiveProfile, createFamilyUser } from './factories';
+import { createSession } from '../../dev/inMemoryServer/accounts';
+import { createHttpAdapter } from '../../dev/inMemoryServer/httpAdapter';
+import { createApiClient } from '../../src/api/client';
+import { createActiveProfile, createClinician, createFamilyUser } from './factories';
 import { isDocumentedRoute, listContractViolations } from './openApiContract';
 
 const currentTestServers = [];
@@ -25,6 +30,25 @@ export function createFamilyFixture(profileFields) {
   const user = createFamilyUser(server);
   const profile = createActiveProfile(server, { members: [user], ...profileFields });
   return { server, user, profile };
+}
+
+/** Returns `{ server, user, profile }`: a test server with a clinician of one active profile. */
+export function createClinicianFixture(profileFields) {
+  const server = createTestServer();
+  const user = createClinician(server);
+  const profile = createActiveProfile(server, { clinicians: [user], ...profileFields });
+  return { server, user, profile };
+}
+
+/** Returns an API client of `server`, anonymous without `user`. */
+export function createTestClient(server, user) {
+  const token = user && createSession(server.db, user).token;
+  return createApiClient({ token, adapter: createHttpAdapter(server) });
+}
+
+export function publishProfileChange({ server, profile }) {
+  const payload = { profileId: profile.id };
+  return act(async () => server.publishEvent(profile.id, 'profile:changed', payload));
 }
 
 /** Returns the logged requests of `route`, such as 'POST /meal-logs', oldest first. */

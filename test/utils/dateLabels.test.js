@@ -12,9 +12,6 @@ it.each([
 });
 
 describe('formatWeekRange', () => {
-  beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 13) }));
-  afterEach(() => jest.useRealTimers());
-
   it.each([
     ['2027-01-07', '2027-01-13', 'January 7 – 13'],
     ['2026-12-31', '2027-01-06', 'Dec 31 – Jan 6'],

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addDays } from 'date-fns/addDays';
 
+import { getDeviceDate } from '../../../src/utils/deviceTime';
 import { isMember, requireProfileAccess, toVisibleProfile } from '../access';
 import { toMember } from '../accounts';
 import { ApiError } from '../errors';
@@ -79,7 +80,7 @@ function redeemInvite({ db, user, body, publishEvent }) {
   profile.subjectType = body.subjectType;
   profile.timeZone = body.timeZone;
   profile.ownerUserId ??= user.id;
-  profile.activatedDate ??= new Date().toISOString().slice(0, 10);
+  profile.activatedDate ??= getDeviceDate();
   publishEvent(profile.id, 'profile:changed', { profileId: profile.id });
   return { status: 200, body: toVisibleProfile(user, profile) };
 }

@@ -1,9 +1,9 @@
 import { requireProfileAccess, toVisibleProfile } from '../access';
 import { ApiError } from '../errors';
+import { findPlanByStatus } from '../planDrafts';
 
 export function findActivePlanVersion(db, profileId) {
-  const plan = db.plans.find((row) => row.profileId === profileId && row.status === 'active');
-  return plan?.version ?? null;
+  return findPlanByStatus(db, profileId, 'active')?.version ?? null;
 }
 
 function createProfile({ db, user, body }) {

@@ -1,5 +1,6 @@
 import { compareNewestFirst } from '../../../src/utils/outbox/mergeRecords';
 import { requireProfileAccess } from '../access';
+import { findPlanByStatus } from '../planDrafts';
 
 const MAX_RECENT_FOOD_COUNT = 12;
 
@@ -39,7 +40,7 @@ function getToday({ db, user, query: { profileId, date } }) {
 
   const today = {
     date,
-    plan: db.plans.find((plan) => isProfileRow(plan) && plan.status === 'active') ?? null,
+    plan: findPlanByStatus(db, profileId, 'active'),
     completions: db.completions.filter(isDayRow),
     mealLogs: mealLogs.filter(isDayRow),
     diaryEntry: db.diaryEntries.find((row) => isDayRow(row) && row.createdBy === user.id) ?? null,

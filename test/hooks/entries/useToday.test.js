@@ -9,8 +9,6 @@ import { createFamilyFixture } from '../../support/testServer';
 
 const SERVER_ERROR = { status: 500, code: 'internal_error' };
 
-afterEach(() => jest.useRealTimers());
-
 describe('reading', () => {
   it('ends in an error when offline with nothing cached', async () => {
     const { result } = await renderTodayData({ ...createFamilyFixture(), isOnline: false });
@@ -45,7 +43,7 @@ describe('reading', () => {
   });
 
   it('derives the next day from the cached plan at midnight while offline', async () => {
-    jest.useFakeTimers({ now: new Date(2026, 2, 4, 23, 58) });
+    jest.setSystemTime(new Date(2026, 2, 4, 23, 58));
     const { server, user, profile } = createFamilyFixture();
     createPlan(server, { profile, routineText: 'Wash hands' });
     createMealLog(server, { profile });
@@ -62,7 +60,7 @@ describe('reading', () => {
   });
 
   it('still has the plan after a year offline', async () => {
-    jest.useFakeTimers({ now: new Date(2026, 2, 4, 12) });
+    jest.setSystemTime(new Date(2026, 2, 4, 12));
     const { server, user, profile } = createFamilyFixture();
     createPlan(server, { profile, routineText: 'Wash hands' });
     const { result, goOffline, quitApp, launchApp } = await renderTodayData({
@@ -116,7 +114,6 @@ describe('an unsent entry', () => {
   });
 
   it('is sent on return to the foreground without waiting for the backoff', async () => {
-    jest.useFakeTimers();
     const { server, user, profile } = createFamilyFixture();
     const { saveMeal } = await renderTodayData({ server, user, profile });
     const endFault = failRequests(server, 'POST /meal-logs', SERVER_ERROR);
@@ -173,7 +170,6 @@ describe('an acknowledged entry', () => {
   });
 
   it('disappears when a later response shows that it was deleted elsewhere', async () => {
-    jest.useFakeTimers();
     const { server, user, profile } = createFamilyFixture();
     const { result, saveMeal } = await renderTodayData({ server, user, profile });
     await saveMeal();

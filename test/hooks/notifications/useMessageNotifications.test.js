@@ -2,11 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePushService } from '../../../dev/standIns/fakePushService';
 import { setAppState } from '../../support/appState';
-import { createActiveProfile, createClinician } from '../../support/factories';
+import { createActiveProfile } from '../../support/factories';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { createMessage } from '../../support/messageFactories';
 import { renderApp } from '../../support/renderApp';
-import { createFamilyFixture, createTestServer } from '../../support/testServer';
+import { createClinicianFixture, createFamilyFixture } from '../../support/testServer';
 
 async function launchApp({ server, user }, pushOverrides) {
   const push = { ...createFakePushService({ permission: 'granted' }), ...pushOverrides };
@@ -189,9 +189,7 @@ describe('tapping a notification', () => {
   });
 
   it("opens a clinician's Thread from a cold start", async () => {
-    const server = createTestServer();
-    const user = createClinician(server);
-    const profile = createActiveProfile(server, { clinicians: [user] });
+    const { server, user, profile } = createClinicianFixture();
     createMessage(server, { profile, sender: profile.members[0], body: 'A question' });
 
     await launchFromNotification({ server, user, notification: { profileId: profile.id } });

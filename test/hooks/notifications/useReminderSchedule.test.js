@@ -6,7 +6,7 @@ import { useReminderSchedule } from '../../../src/hooks/notifications/useReminde
 import { setAppState } from '../../support/appState';
 import { createActiveProfile, createPlan } from '../../support/factories';
 import { renderDataHook } from '../../support/renderDataHook';
-import { createFamilyFixture } from '../../support/testServer';
+import { createFamilyFixture, publishProfileChange } from '../../support/testServer';
 
 function useScheduledSettings() {
   useReminderSchedule();
@@ -46,9 +46,7 @@ it('reschedules when the plan changes', async () => {
   const app = await enableStepsReminder({ server, user });
 
   plan.steps[0].weekdays = [2, 4];
-  await act(async () =>
-    server.publishEvent(profile.id, 'profile:changed', { profileId: profile.id }),
-  );
+  await publishProfileChange({ server, profile });
 
   await waitFor(() => expect(listScheduledWeekdays(app)).toEqual([2, 4]));
 });

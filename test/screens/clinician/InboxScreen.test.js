@@ -1,16 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { setAppState } from '../../support/appState';
-import { createActiveProfile, createClinician } from '../../support/factories';
+import { suspendApp } from '../../support/appState';
 import { pressButton, pressControl } from '../../support/interactions';
 import { createMessage } from '../../support/messageFactories';
 import { renderApp } from '../../support/renderApp';
-import { createTestServer } from '../../support/testServer';
+import { createClinicianFixture } from '../../support/testServer';
 
 async function openInbox({ services, ...profileFields } = {}) {
-  const server = createTestServer();
-  const user = createClinician(server);
-  const profile = createActiveProfile(server, { clinicians: [user], ...profileFields });
+  const { server, user, profile } = createClinicianFixture(profileFields);
   createMessage(server, { profile, sender: profile.members[0], body: 'She licked a pear!' });
   await renderApp({ server, user, services });
   await pressControl('tab', 'Messages, 1 unread');
@@ -42,10 +39,7 @@ it('leaves a message unread while the app lock covers its thread', async () => {
   const { server, profile } = await openInbox({ services: { localAuthentication } });
   await pressButton(/^Maya/);
   await screen.findByText('New messages');
-  const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 3_600_000);
-  await setAppState('background');
-  dateSpy.mockRestore();
-  await setAppState('active');
+  await suspendApp(3_600_000);
 
   await act(async () => createMessage(server, { profile, sender: profile.members[0] }));
 

@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { createActiveProfile, createClinician } from '../../support/factories';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { dropResponses } from '../../support/serverFaults';
-import { createTestServer, listRequests } from '../../support/testServer';
+import { createTestServer, listRequests, publishProfileChange } from '../../support/testServer';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -152,9 +152,7 @@ describe('PatientFormScreen', () => {
     const { server, profile } = await renderMenuAction(/^Edit details/);
     await fillField('Name', 'Maya R.');
     profile.safetyNote = 'Allergic to egg';
-    await act(async () =>
-      server.publishEvent(profile.id, 'profile:changed', { profileId: profile.id }),
-    );
+    await publishProfileChange({ server, profile });
 
     await pressButton('Save changes');
 

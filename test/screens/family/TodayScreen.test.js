@@ -142,10 +142,10 @@ it("switches to a sibling's profile", async () => {
 
 it('loads the steps on a retry after an error', async () => {
   const { server, user } = createFixtureWithStep();
-  const stopFailing = failRequests(server, 'GET /today', { status: 500, code: 'internal_error' });
+  const endFault = failRequests(server, 'GET /today', { status: 500, code: 'internal_error' });
   await renderApp({ server, user });
   await screen.findByText("We couldn't load today's steps");
-  stopFailing();
+  endFault();
 
   await pressButton('Try again');
 

@@ -110,17 +110,26 @@ describe('meal photo', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/couldn't add that photo/);
   });
 
-  it('restores the unsaved form and the photo after a restart with the camera open', async () => {
+  async function restartWithCameraOpen() {
     const { app, photoPicker } = await openMealForm();
     interruptCamera(photoPicker);
     await fillField('Note (optional)', 'Before the camera');
     await pressButton('Take photo');
-
     await app.restartApp();
+  }
+
+  it('restores the unsaved form and the photo after a restart with the camera open', async () => {
+    await restartWithCameraOpen();
 
     expect(await screen.findByLabelText('Remove photo')).toBeOnTheScreen();
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Before the camera');
+  });
+
+  it('asks for confirmation before a restored form closes', async () => {
+    await restartWithCameraOpen();
+
     await pressButton('Close');
+
     expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
   });
 });

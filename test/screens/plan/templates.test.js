@@ -38,11 +38,11 @@ it("saves the edited text, and leaves the patient's plan unchanged", async () =>
 
 it('replaces the template of an attempt whose response was lost', async () => {
   const fixture = createPlanFixture();
-  const restoreResponses = dropResponses(fixture.server, 'POST /plan-templates');
+  const endFault = dropResponses(fixture.server, 'POST /plan-templates');
   await renderTemplateForm(fixture);
   await pressButton('Save template');
   await screen.findByText('Check your connection and try again.');
-  restoreResponses();
+  endFault();
 
   await fillField('Mealtime routine', 'Dinner at six');
   await pressButton('Save template');

@@ -13,7 +13,7 @@ async function openOutboxWithRejectedCompletion() {
     foods: [{ name: 'Carrot' }],
     steps: [{ kind: 'practice', title: 'Build a tower', foodName: 'Carrot' }],
   });
-  const stopFailing = failRequests(server, 'POST /completions', {
+  const endFault = failRequests(server, 'POST /completions', {
     status: 422,
     code: 'date_in_future',
   });
@@ -22,7 +22,7 @@ async function openOutboxWithRejectedCompletion() {
   await fillField('Note (optional)', 'Too tired.');
   await pressButton('Not today');
   await pressButton(/1 entry couldn't be sent/);
-  stopFailing();
+  endFault();
   return server;
 }
 

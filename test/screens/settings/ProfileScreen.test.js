@@ -4,15 +4,15 @@ import { createActiveProfile, createClinician, createFamilyUser } from '../../su
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { failRequests } from '../../support/serverFaults';
-import { createFamilyFixture, createTestServer, listRequests } from '../../support/testServer';
+import {
+  createClinicianFixture,
+  createFamilyFixture,
+  createTestServer,
+  listRequests,
+} from '../../support/testServer';
 
 const CURRENT_PASSWORD = 'the current passphrase';
 const NEW_PASSWORD = ' a different passphrase ';
-
-function createClinicianFixture(fields) {
-  const server = createTestServer();
-  return { server, user: createClinician(server, fields) };
-}
 
 async function openProfile(fixture = createFamilyFixture()) {
   const app = await renderApp(fixture);
@@ -107,10 +107,9 @@ describe('account details', () => {
 
 describe('password', () => {
   function openPasswordForm() {
-    return openSecurityRow(
-      'Change password',
-      createClinicianFixture({ password: CURRENT_PASSWORD }),
-    );
+    const server = createTestServer();
+    const user = createClinician(server, { password: CURRENT_PASSWORD });
+    return openSecurityRow('Change password', { server, user });
   }
 
   async function submitPasswords(currentPassword, password) {
@@ -138,7 +137,7 @@ describe('password', () => {
   it.each([
     [14, 'Use at least 15 characters.'],
     [129, 'Use at most 128 characters.'],
-  ])('refuses %i characters without a request', async (length, expected) => {
+  ])('rejects %i characters without a request', async (length, expected) => {
     const { server } = await openPasswordForm();
 
     await submitPasswords(CURRENT_PASSWORD, 'x'.repeat(length));

@@ -1,14 +1,10 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePushService } from '../../../dev/standIns/fakePushService';
-import { setAppState } from '../../support/appState';
-import { pickDateTime, pressButton, pressControl } from '../../support/interactions';
+import { suspendApp } from '../../support/appState';
+import { pickDateTime, pressButton, pressControl, setSwitch } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { createFamilyFixture } from '../../support/testServer';
-
-async function toggleSwitch(name, isOn) {
-  await fireEventAsync(await screen.findByRole('switch', { name }), 'valueChange', isOn);
-}
 
 async function openSettings(pushState) {
   const { server, user, profile } = createFamilyFixture();
@@ -22,14 +18,9 @@ async function openSettings(pushState) {
 
 async function enableDiaryReminder() {
   const fixture = await openSettings();
-  await toggleSwitch('Diary', true);
+  await setSwitch('Diary', true);
   await waitFor(() => expect(fixture.listScheduledReminders()).toHaveLength(1));
   return fixture;
-}
-
-async function returnToForeground() {
-  await setAppState('background');
-  await setAppState('active');
 }
 
 it('requests no permission until a switch is turned on', async () => {
@@ -43,7 +34,7 @@ it('requests no permission until a switch is turned on', async () => {
 it('schedules and registers nothing when the permission is declined', async () => {
   const { push, listScheduledReminders } = await openSettings({ permissionAnswer: 'denied' });
 
-  await toggleSwitch('Diary', true);
+  await setSwitch('Diary', true);
 
   expect(await screen.findByText('Notifications are off for Sideplate')).toBeOnTheScreen();
   expect(listScheduledReminders()).toEqual([]);
@@ -65,7 +56,7 @@ it('deletes the device token when message notifications are turned off', async (
   const { server } = await openSettings({ permission: 'granted' });
   await waitFor(() => expect(server.db.pushDevicesBySessionToken.size).toBe(1));
 
-  await toggleSwitch('New messages', false);
+  await setSwitch('New messages', false);
 
   await waitFor(() => expect(server.db.pushDevicesBySessionToken.size).toBe(0));
 });
@@ -95,7 +86,7 @@ it('cancels reminders when the session expires', async () => {
   const { server, listScheduledReminders } = await enableDiaryReminder();
 
   server.db.userIdsByToken.clear();
-  await returnToForeground();
+  await suspendApp();
 
   await waitFor(() => expect(listScheduledReminders()).toEqual([]));
 });
@@ -104,7 +95,7 @@ it('cancels reminders when the only profile is archived', async () => {
   const { profile, listScheduledReminders } = await enableDiaryReminder();
 
   profile.status = 'archived';
-  await returnToForeground();
+  await suspendApp();
 
   await waitFor(() => expect(listScheduledReminders()).toEqual([]));
 });

@@ -1,16 +1,13 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { getErrorCode } from '../../../src/api/errors';
-import { createActiveProfile, createClinician } from '../../support/factories';
 import { renderTodayData } from '../../support/renderTodayData';
 import { delayResponses, failRequests } from '../../support/serverFaults';
-import { createFamilyFixture, createTestServer, listRequests } from '../../support/testServer';
-
-function createClinicianFixture() {
-  const server = createTestServer();
-  const user = createClinician(server);
-  return { server, user, profile: createActiveProfile(server, { clinicians: [user] }) };
-}
+import {
+  createClinicianFixture,
+  createFamilyFixture,
+  listRequests,
+} from '../../support/testServer';
 
 it('replaces the data on screen with the error of a 403, without refetching in a loop', async () => {
   const { server, user, profile } = createClinicianFixture();

@@ -1,6 +1,6 @@
 import { serializeCache } from '../../../src/services/cache/serializeCache';
 
-function createQuery(queryKey, { text = '', dataUpdatedAt = 1, ...state } = {}) {
+function buildQuery(queryKey, { text = '', dataUpdatedAt = 1, ...state } = {}) {
   return { queryKey, state: { data: { date: queryKey[3], text }, dataUpdatedAt, ...state } };
 }
 
@@ -15,12 +15,12 @@ function listPersistedKeys(queries) {
 it('evicts /me, the latest Today of each profile and articles last', () => {
   const text = 'x'.repeat(180_000);
   const queries = [
-    createQuery(['profiles', 'first', 'history'], { text, dataUpdatedAt: 9 }),
-    createQuery(['profiles', 'first', 'today', '2026-03-01'], { text, dataUpdatedAt: 8 }),
-    createQuery(['resources'], { text }),
-    createQuery(['profiles', 'first', 'today', '2026-03-04'], { text }),
-    createQuery(['profiles', 'second', 'today', '2026-02-01'], { text }),
-    createQuery(['me'], { text }),
+    buildQuery(['profiles', 'first', 'history'], { text, dataUpdatedAt: 9 }),
+    buildQuery(['profiles', 'first', 'today', '2026-03-01'], { text, dataUpdatedAt: 8 }),
+    buildQuery(['resources'], { text }),
+    buildQuery(['profiles', 'first', 'today', '2026-03-04'], { text }),
+    buildQuery(['profiles', 'second', 'today', '2026-02-01'], { text }),
+    buildQuery(['me'], { text }),
   ];
 
   expect(listPersistedKeys(queries)).toEqual([
@@ -34,15 +34,15 @@ it('evicts /me, the latest Today of each profile and articles last', () => {
 it('evicts the least recently fetched of the other queries first', () => {
   const text = 'x'.repeat(400_000);
   const queries = [
-    createQuery(['older'], { text, dataUpdatedAt: 1 }),
-    createQuery(['newer'], { text, dataUpdatedAt: 2 }),
+    buildQuery(['older'], { text, dataUpdatedAt: 1 }),
+    buildQuery(['newer'], { text, dataUpdatedAt: 2 }),
   ];
 
   expect(listPersistedKeys(queries)).toEqual(['newer']);
 });
 
 it('skips a query whose UTF-8 size exceeds the limit, and keeps the smaller ones', () => {
-  const queries = [createQuery(['large'], { text: '梨'.repeat(300_000) }), createQuery(['small'])];
+  const queries = [buildQuery(['large'], { text: '梨'.repeat(300_000) }), buildQuery(['small'])];
 
   expect(listPersistedKeys(queries)).toEqual(['small']);
 });
@@ -51,7 +51,7 @@ it('keeps the data of a failed refetch without its error', () => {
   const error = { config: { headers: { Authorization: 'Bearer secret' } } };
   const state = { text: 'cached', status: 'error', error, fetchFailureReason: error };
 
-  const [query] = listPersistedQueries([createQuery(['me'], state)]);
+  const [query] = listPersistedQueries([buildQuery(['me'], state)]);
 
   expect(query.state).toMatchObject({ status: 'success', data: { text: 'cached' } });
   expect(JSON.stringify(query)).not.toContain('secret');

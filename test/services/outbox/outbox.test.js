@@ -23,9 +23,6 @@ async function openOutboxWithRejectedMeal() {
   return { ...fixture, item };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('sending', () => {
   it('sends an item only after the previous one is acknowledged', async () => {
     const { server, outbox, enqueueMeal } = await openTestOutbox();

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openOutboxStore } from '../../../src/services/outbox/store';
 import { createTestStorage } from '../../support/outboxFixture';
 
-function createWrite(recordId) {
+function buildWrite(recordId) {
   return { recordType: 'mealLog', action: 'create', record: { id: recordId } };
 }
 
@@ -14,7 +14,7 @@ function listRecordIds(store) {
 async function openStoreWithItems(recordIds) {
   const { disk, storage } = await createTestStorage();
   const store = await openOutboxStore(storage);
-  await Promise.all(recordIds.map((recordId) => store.addItem(createWrite(recordId))));
+  await Promise.all(recordIds.map((recordId) => store.addItem(buildWrite(recordId))));
   return { disk, storage, store };
 }
 
@@ -39,7 +39,7 @@ it('rejects and lists no item when the disk write fails', async () => {
   const { disk, store } = await openStoreWithItems([]);
   disk.setItem = () => Promise.reject(new Error('disk full'));
 
-  await expect(store.addItem(createWrite('first'))).rejects.toThrow('disk full');
+  await expect(store.addItem(buildWrite('first'))).rejects.toThrow('disk full');
 
   expect(store.getItems()).toEqual([]);
 });
@@ -49,8 +49,8 @@ it('accepts an item after a failed disk write', async () => {
   disk.setItem = jest.fn(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
 
   await Promise.allSettled([
-    store.addItem(createWrite('first')),
-    store.addItem(createWrite('second')),
+    store.addItem(buildWrite('first')),
+    store.addItem(buildWrite('second')),
   ]);
 
   expect(listRecordIds(store)).toEqual(['second']);
@@ -70,9 +70,9 @@ it.each([
   ['corrupt ciphertext', ({ disk }) => disk.setItem('user/outbox/2', 'corrupt')],
   ['invalid JSON', ({ storage }) => storage.setItem('outbox/2', '{')],
   ['an unknown version', ({ storage }) => storage.setItem('outbox/2', '{"version":2,"item":{}}')],
-])('skips an item with %s and keeps the others', async (description, damageItem) => {
+])('skips an item with %s and keeps the others', async (description, corruptItem) => {
   const fixture = await openStoreWithItems(['first', 'second', 'third']);
-  await damageItem(fixture);
+  await corruptItem(fixture);
 
   const reopenedStore = await openOutboxStore(fixture.storage);
 
@@ -84,7 +84,7 @@ it('never overwrites an unreadable item', async () => {
   await disk.setItem('user/outbox/1', 'corrupt');
   const store = await openOutboxStore(storage);
 
-  await store.addItem(createWrite('second'));
+  await store.addItem(buildWrite('second'));
 
   expect(await disk.getItem('user/outbox/1')).toBe('corrupt');
 });

@@ -1,21 +1,17 @@
-import { createSession } from '../../../dev/inMemoryServer/accounts';
-import { createHttpAdapter } from '../../../dev/inMemoryServer/httpAdapter';
-import { createApiClient } from '../../../src/api/client';
 import { getPlanDraft } from '../../../src/api/plans';
 import '../../../src/locales';
 import { createDraftEditor } from '../../../src/services/planDraft/draftEditor';
 import { getSaveStatus } from '../../../src/services/planDraft/draftState';
 import { createDraft, createPlanFixture, findSavedDraft } from '../../support/planFactories';
 import { delayResponses, dropResponses, failRequests } from '../../support/serverFaults';
-import { listRequests } from '../../support/testServer';
+import { createTestClient, listRequests } from '../../support/testServer';
 
 const SAVE_ROUTE = 'PUT /plans/draft';
 
 async function createEditorFixture() {
   const fixture = createPlanFixture();
   const { server, user, profile } = fixture;
-  const { token } = createSession(server.db, user);
-  const client = createApiClient({ token, adapter: createHttpAdapter(server) });
+  const client = createTestClient(server, user);
   const fetchDraft = () => getPlanDraft(client, { profileId: profile.id });
   const editor = createDraftEditor({ client, draft: await fetchDraft(), onDraftSaved: () => {} });
 
@@ -28,9 +24,6 @@ async function createEditorFixture() {
     listSentTexts: () => listRequests(server, SAVE_ROUTE).map(({ body }) => body.routineText),
   };
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('autosave', () => {
   it('sends consecutive edits in one request', async () => {
@@ -58,10 +51,10 @@ describe('autosave', () => {
 
   it('resends the body of a lost response before newer text', async () => {
     const { server, editor, fetchDraft, typeText, listSentTexts } = await createEditorFixture();
-    const restoreResponses = dropResponses(server, SAVE_ROUTE);
+    const endFault = dropResponses(server, SAVE_ROUTE);
     typeText('first');
     await editor.saveDraft();
-    restoreResponses();
+    endFault();
 
     typeText('second');
     await editor.receiveDraft(await fetchDraft());
@@ -76,11 +69,11 @@ describe('autosave', () => {
     [400, 'error'],
   ])('after a %i ends with the status %s', async (status, expectedStatus) => {
     const { server, editor, typeText } = await createEditorFixture();
-    const restoreRoute = failRequests(server, SAVE_ROUTE, { status, code: 'unknown' });
+    const endFault = failRequests(server, SAVE_ROUTE, { status, code: 'unknown' });
     typeText('first');
     await editor.saveDraft();
 
-    restoreRoute();
+    endFault();
     await jest.runAllTimersAsync();
 
     expect(getSaveStatus(editor.getState())).toBe(expectedStatus);
@@ -166,8 +159,8 @@ describe('publishDraft', () => {
   it('returns the same version when retried after a lost response', async () => {
     const { server, editor, typeText } = await createEditorFixture();
     typeText('local');
-    const restoreResponses = dropResponses(server, 'POST /plans/publish');
-    await editor.publishDraft(editor.getState().content).catch(restoreResponses);
+    const endFault = dropResponses(server, 'POST /plans/publish');
+    await editor.publishDraft(editor.getState().content).catch(endFault);
 
     const plan = await editor.publishDraft(editor.getState().content);
 

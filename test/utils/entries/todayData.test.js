@@ -1,6 +1,6 @@
 import { deriveToday, mergeToday } from '../../../src/utils/entries/todayData';
 
-function createToday(fields) {
+function buildToday(fields) {
   const lists = { mealLogs: [], completions: [], lastMeals: [], lastPracticeResults: [] };
   return { date: '2026-03-04', diaryEntry: null, ...lists, ...fields };
 }
@@ -10,7 +10,7 @@ it.each([
   ['2026-03-03', [{ seriesId: 'series', date: '2026-03-02', levelReached: 1 }]],
   ['2026-03-02', []],
 ])('derives the last practice result before %s', (date, expectedResults) => {
-  const cachedToday = createToday({
+  const cachedToday = buildToday({
     lastPracticeResults: [{ seriesId: 'series', date: '2026-03-02', levelReached: 1 }],
     completions: [{ seriesId: 'series', stepKind: 'practice', state: 'done', levelReached: 3 }],
   });
@@ -19,7 +19,7 @@ it.each([
 });
 
 it("derives a day without the cached day's entries", () => {
-  const cachedToday = createToday({ mealLogs: [{}], completions: [{}], diaryEntry: {} });
+  const cachedToday = buildToday({ mealLogs: [{}], completions: [{}], diaryEntry: {} });
 
   const today = deriveToday(cachedToday, '2026-03-05');
 
@@ -27,7 +27,7 @@ it("derives a day without the cached day's entries", () => {
 });
 
 it('removes a meal that a pending edit moved to another day', () => {
-  const today = createToday({ mealLogs: [{ id: 'meal', date: '2026-03-04' }] });
+  const today = buildToday({ mealLogs: [{ id: 'meal', date: '2026-03-04' }] });
   const record = { id: 'meal', date: '2026-03-03', foods: [] };
   const write = { recordType: 'mealLog', action: 'update', status: 'pending', record };
 
@@ -46,7 +46,7 @@ it.each([
   const record = { mealType: 'lunch', date, foods: [{ foodId: null, name: 'Pear', level: 2 }] };
   const write = { recordType: 'mealLog', action: 'create', status: 'pending', record };
 
-  const { lastMeals } = mergeToday(createToday({ lastMeals: [lastMeal] }), [write]);
+  const { lastMeals } = mergeToday(buildToday({ lastMeals: [lastMeal] }), [write]);
 
   expect(lastMeals.map((meal) => meal.foods)).toEqual([[expectedFood]]);
 });

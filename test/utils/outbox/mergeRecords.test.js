@@ -7,7 +7,7 @@ const SERVER_RECORDS = [
   { id: 'second', note: 'Other', recordedAt: NOON },
 ];
 
-function createWrite({ action = 'update', status = 'pending', recordType = 'mealLog', ...fields }) {
+function buildWrite({ action = 'update', status = 'pending', recordType = 'mealLog', ...fields }) {
   const record = { id: 'first', note: 'Local', recordedAt: EVENING, ...fields };
   return { id: 7, recordType, action, status, errorCode: null, record };
 }
@@ -26,7 +26,7 @@ it.each([
   ],
   ['ignores another record type', { recordType: 'message' }, ['Stored', 'Other']],
 ])('%s', (description, writeFields, expectedNotes) => {
-  const records = mergeRecords(SERVER_RECORDS, [createWrite(writeFields)], 'mealLog');
+  const records = mergeRecords(SERVER_RECORDS, [buildWrite(writeFields)], 'mealLog');
 
   expect(records.map((record) => record.note)).toEqual(expectedNotes);
 });
@@ -36,14 +36,14 @@ it.each([
   ['rejected', 'rejected'],
   ['acknowledged', undefined],
 ])('maps write status %s to syncStatus %s', (status, expectedSyncStatus) => {
-  const [record] = mergeRecords([], [createWrite({ status })], 'mealLog');
+  const [record] = mergeRecords([], [buildWrite({ status })], 'mealLog');
 
   expect(record.syncStatus).toBe(expectedSyncStatus);
 });
 
 it('keeps a row whose delete was rejected, with its outbox item', () => {
   const write = {
-    ...createWrite({ action: 'delete', status: 'rejected' }),
+    ...buildWrite({ action: 'delete', status: 'rejected' }),
     errorCode: 'forbidden',
   };
 
@@ -58,7 +58,7 @@ it.each(['completion', 'diaryEntry'])("replaces only the same author's %s", (rec
     { ...day, id: 'otherDevice', createdBy: 'author' },
     { ...day, id: 'otherMember', createdBy: 'partner' },
   ];
-  const write = createWrite({ ...day, recordType, id: 'thisDevice', createdBy: 'author' });
+  const write = buildWrite({ ...day, recordType, id: 'thisDevice', createdBy: 'author' });
 
   const records = mergeRecords(serverRecords, [write], recordType);
 
