@@ -1,7 +1,7 @@
 /** @import { ApiClient } from './client' */
 /** @import { components } from './schema' */
 
-const PAGE_SIZE = 100;
+import { listAllItems } from './pagination';
 
 /**
  * Requests every page, because screens group and search the foods on the phone.
@@ -10,16 +10,8 @@ const PAGE_SIZE = 100;
  * @param {{ profileId: string }} params
  * @returns {Promise<components['schemas']['FoodProgress'][]>}
  */
-export async function listFoodProgress(client, { profileId }) {
-  const foods = [];
-  let cursor;
-  do {
-    const params = { profileId, cursor, limit: PAGE_SIZE };
-    const { data: page } = await client.get('/food-progress', { params });
-    foods.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return foods;
+export function listFoodProgress(client, { profileId }) {
+  return listAllItems(client, '/food-progress', { profileId });
 }
 
 /**

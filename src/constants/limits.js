@@ -10,6 +10,7 @@ export const MAX_TAGS_PER_ENTRY = 3;
 export const MAX_FOODS_PER_MEAL = 30;
 export const MAX_FOODS_PER_PLAN = 200;
 export const MAX_STEPS_PER_PLAN = 100;
+export const MAX_PAGE_SIZE = 100;
 export const MAX_REPORT_DAYS = 366;
 
 /** Meals and practice can be entered for this many days, including today. */

@@ -1,10 +1,17 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-function selectItems(data) {
-  return data.pages.flatMap((page) => page.items);
+export function selectItems({ pages }) {
+  return pages.flatMap((page) => page.items);
 }
 
-/** An infinite query of an `{ items, nextCursor }` route. `data` is the array of loaded items. */
+export function selectPages({ pages }) {
+  return pages;
+}
+
+/**
+ * An infinite query of an `{ items, nextCursor }` route. `data` is the array of loaded items, unless
+ * `queryOptions` has another `select`.
+ */
 export function usePagedQuery({ fetchPage, ...queryOptions }) {
   return useInfiniteQuery({
     queryFn: ({ pageParam }) => fetchPage(pageParam),

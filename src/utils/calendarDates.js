@@ -1,12 +1,17 @@
 import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import { ENTRY_WINDOW_DAYS } from '../constants/limits';
 
+/** Returns the local day of the Date `time` as YYYY-MM-DD. */
+export function toCalendarDate(time) {
+  return lightFormat(time, 'yyyy-MM-dd');
+}
+
 /** Returns the calendar date `dayCount` days after `date`. */
 export function shiftDate(date, dayCount) {
-  return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+  return toCalendarDate(addDays(parseISO(date), dayCount));
 }
 
 /** Returns the dates for which meals and practice can be entered, newest first. */

@@ -1,9 +1,10 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { formatRFC3339 } from 'date-fns/formatRFC3339';
+
+import { toCalendarDate } from './calendarDates';
 
 /** Returns the device's calendar day as YYYY-MM-DD. */
 export function getDeviceDate() {
-  return lightFormat(new Date(), 'yyyy-MM-dd');
+  return toCalendarDate(new Date());
 }
 
 /** Returns the device's IANA time zone name. */

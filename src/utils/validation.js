@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 import { z } from 'zod/v3';
 
+import { SIGN_IN_CODE_LENGTH } from '../constants/limits';
+
 // Schemas translate their messages when their module loads.
 import '../locales';
 
@@ -31,3 +33,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .email(translateIssue('auth.invalidEmail'));
+
+export const signInCodeSchema = z
+  .string()
+  .length(SIGN_IN_CODE_LENGTH, translateIssue('auth.verify.incompleteCode'));

@@ -18,8 +18,10 @@ function updateMe({ db, user, body }) {
   return getMe({ db, user });
 }
 
-function updateClinic({ user, body }) {
-  user.clinic.replyHours = body.replyHours || null;
+function updateClinic({ db, user, body }) {
+  for (const { clinic } of [user, ...db.profiles]) {
+    clinic.replyHours = body.replyHours || null;
+  }
   return { status: 200, body: user.clinic };
 }
 

@@ -1,19 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../constants/limits';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { createRequiredTextSchema, createTextSchema, translateIssue } from '../../utils/validation';
 import { Card } from '../Card';
-import { DiscardChangesDialog } from '../DiscardChangesDialog';
-import { FormError } from '../FormError';
+import { FormScreen } from '../FormScreen';
 import { FormTextField } from '../FormTextField';
-import { Screen } from '../Screen';
-import { ScreenHeader } from '../ScreenHeader';
-import { ScreenScrollView } from '../ScreenScrollView';
-import { SubmitButton } from '../SubmitButton';
 import { FormChoiceField } from './FormChoiceField';
 
 const AGE_BANDS = ['child', 'teen', 'adult'];
@@ -36,91 +29,82 @@ function getSubjectTypeHintKey(profile) {
   return 'patient.form.subjectTypeHints.editable';
 }
 
+function getChangedValues(values, defaultValues) {
+  return Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => value !== defaultValues[name]),
+  );
+}
+
 /**
  * The screen that edits `profile`, or a new patient without one. `onSubmit` receives all `values`
- * and the `changedValues`; if it throws, the form stays open and shows the error.
+ * and the `changedValues`. See `useRequestForm` for `successMessage` and `onSuccess`.
  */
-export function PatientForm({ profile, title, submitLabel, isSaved, onSubmit }) {
+export function PatientForm({ profile, title, submitLabel, successMessage, onSubmit, onSuccess }) {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(patientSchema),
+  const { form, submitForm } = useRequestForm({
+    schema: patientSchema,
     defaultValues: {
       displayName: profile?.displayName ?? '',
       ageBand: profile?.ageBand ?? null,
       subjectType: profile?.subjectType ?? null,
       safetyNote: profile?.safetyNote ?? '',
     },
+    saveValues: (values) =>
+      onSubmit({ values, changedValues: getChangedValues(values, form.formState.defaultValues) }),
+    successMessage,
+    onSuccess,
   });
-
-  const submitForm = handleSubmit(async (values) => {
-    const changedValues = Object.fromEntries(
-      Object.entries(values).filter(([name, value]) => value !== formState.defaultValues[name]),
-    );
-    try {
-      await onSubmit({ values, changedValues });
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
-  });
+  const { control } = form;
 
   return (
-    <Screen
-      header={<ScreenHeader variant="close" title={title} subtitle={profile?.displayName} />}
-      actions={
-        <>
-          <FormError control={control} />
-          <SubmitButton
-            control={control}
-            label={submitLabel}
-            isDisabled={isSaved}
-            onPress={submitForm}
-          />
-        </>
-      }
+    <FormScreen
+      variant="close"
+      title={title}
+      subtitle={profile?.displayName}
+      control={control}
+      submitLabel={submitLabel}
+      onSubmit={submitForm}
     >
-      <ScreenScrollView>
-        <Card>
-          <FormTextField
-            control={control}
-            name="displayName"
-            label={t('patient.form.nameLabel')}
-            hint={t('patient.form.nameHint')}
-            autoCapitalize="words"
-            autoComplete="off"
-            autoCorrect={false}
-          />
-          <FormChoiceField
-            control={control}
-            name="ageBand"
-            label={t('patient.form.ageBandLabel')}
-            options={AGE_BANDS.map((value) => ({ value, label: t(`patient.ageBands.${value}`) }))}
-          />
-        </Card>
-        <Card>
-          <FormChoiceField
-            control={control}
-            name="subjectType"
-            label={t('patient.form.subjectTypeLabel')}
-            hint={t(getSubjectTypeHintKey(profile))}
-            options={SUBJECT_TYPES.map((value) => ({
-              value,
-              label: t(`patient.form.subjectTypes.${value}`),
-            }))}
-            isDisabled={profile?.members.length > 1}
-          />
-        </Card>
-        <Card>
-          <FormTextField
-            multiline
-            control={control}
-            name="safetyNote"
-            label={t('patient.form.safetyNoteLabel')}
-            placeholder={t('patient.form.safetyNotePlaceholder')}
-            hint={t('patient.form.safetyNoteHint')}
-          />
-        </Card>
-      </ScreenScrollView>
-      <DiscardChangesDialog control={control} />
-    </Screen>
+      <Card>
+        <FormTextField
+          control={control}
+          name="displayName"
+          label={t('patient.form.nameLabel')}
+          hint={t('patient.form.nameHint')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <FormChoiceField
+          control={control}
+          name="ageBand"
+          label={t('patient.form.ageBandLabel')}
+          options={AGE_BANDS.map((value) => ({ value, label: t(`patient.ageBands.${value}`) }))}
+        />
+      </Card>
+      <Card>
+        <FormChoiceField
+          control={control}
+          name="subjectType"
+          label={t('patient.form.subjectTypeLabel')}
+          hint={t(getSubjectTypeHintKey(profile))}
+          options={SUBJECT_TYPES.map((value) => ({
+            value,
+            label: t(`patient.form.subjectTypes.${value}`),
+          }))}
+          isDisabled={profile?.members.length > 1}
+        />
+      </Card>
+      <Card>
+        <FormTextField
+          multiline
+          control={control}
+          name="safetyNote"
+          label={t('patient.form.safetyNoteLabel')}
+          placeholder={t('patient.form.safetyNotePlaceholder')}
+          hint={t('patient.form.safetyNoteHint')}
+        />
+      </Card>
+    </FormScreen>
   );
 }

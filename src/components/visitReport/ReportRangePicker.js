@@ -1,4 +1,3 @@
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_REPORT_DAYS } from '../../constants/limits';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 import { useSnackbar } from '../../context/SnackbarContext';
+import { toCalendarDate } from '../../utils/calendarDates';
 import { formatReportDate } from '../../utils/visitReport/labels';
 import { setRangeBoundary } from '../../utils/visitReport/range';
 import { AppText } from '../AppText';
@@ -23,7 +23,7 @@ export function ReportRangePicker({ range, maxDate, onChange }) {
   const [editedBoundary, setEditedBoundary] = useState(null);
 
   function selectDate(value) {
-    const date = formatISO(value, { representation: 'date' });
+    const date = toCalendarDate(value);
     const nextRange = setRangeBoundary(range, editedBoundary, date);
     if (BOUNDARIES.every((boundary) => nextRange[boundary] !== range[boundary])) {
       showSnackbar(t('report.range.limit', { maxCount: MAX_REPORT_DAYS }), 'info-outline');

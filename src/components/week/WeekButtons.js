@@ -1,8 +1,8 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toCalendarDate } from '../../utils/calendarDates';
 import { DateTimeDialog } from '../DateTimeDialog';
 import { IconButton } from '../IconButton';
 
@@ -42,7 +42,7 @@ export function WeekPickerButton({ selection, currentDate }) {
 
   function handleConfirm(day) {
     setIsDialogVisible(false);
-    selection.selectEndDate(lightFormat(day, 'yyyy-MM-dd'));
+    selection.selectEndDate(toCalendarDate(day));
   }
 
   return (

@@ -40,7 +40,11 @@ export function useUpdateClinic() {
 
   return useMutation({
     mutationFn: (changes) => updateClinic(client, changes),
-    onSuccess: (clinic) => updateCachedUser(queryClient, { clinic }),
+    onSuccess(clinic) {
+      updateCachedUser(queryClient, { clinic });
+      // Each profile includes its clinic's reply hours.
+      queryClient.invalidateQueries({ queryKey: PROFILES_QUERY_KEY });
+    },
   });
 }
 

@@ -5,14 +5,10 @@ import { z } from 'zod/v3';
 
 import { requestSignInCode } from '../../api/auth';
 import { getErrorCode } from '../../api/errors';
-import {
-  MAX_PASSWORD_LENGTH,
-  MIN_PASSWORD_LENGTH,
-  SIGN_IN_CODE_LENGTH,
-} from '../../constants/limits';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../constants/limits';
 import { useApiClient, useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import { translateIssue } from '../../utils/validation';
+import { signInCodeSchema, translateIssue } from '../../utils/validation';
 import { useRequestForm } from '../useRequestForm';
 import { useSetPassword } from './useAccount';
 
@@ -37,10 +33,7 @@ const SCHEMAS_BY_VERIFICATION_METHOD = {
       .max(MAX_PASSWORD_LENGTH, translateIssue('settings.password.incorrectCurrent')),
     password: passwordSchema,
   }),
-  code: z.object({
-    code: z.string().length(SIGN_IN_CODE_LENGTH, translateIssue('auth.verify.incompleteCode')),
-    password: passwordSchema,
-  }),
+  code: z.object({ code: signInCodeSchema, password: passwordSchema }),
 };
 
 /**

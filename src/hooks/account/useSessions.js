@@ -3,14 +3,14 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { getErrorStatus } from '../../api/errors';
 import { listSessions, revokeSession } from '../../api/sessions';
 import { useApiClient } from '../../context/SessionContext';
-import { usePagedQuery } from '../usePagedQuery';
+import { selectItems, usePagedQuery } from '../usePagedQuery';
 
 const SESSIONS_QUERY_KEY = ['sessions'];
 
-function selectSessions({ pages }) {
-  return pages
-    .flatMap((page) => page.items)
-    .sort((first, second) => Number(second.isCurrent) - Number(first.isCurrent));
+function selectSessions(data) {
+  return selectItems(data).sort(
+    (first, second) => Number(second.isCurrent) - Number(first.isCurrent),
+  );
 }
 
 /** The infinite query whose `data` lists the user's sessions, the current one first. */

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import { listProviders } from '../../api/providers';
 import { useApiClient } from '../../context/SessionContext';
@@ -7,10 +7,11 @@ import {
   hasActiveFilter,
   toProviderParams,
 } from '../../utils/explore/providerFilters';
+import { selectItems, usePagedQuery } from '../usePagedQuery';
 
-function mergePages({ pages }) {
-  const [{ totalCount, specialties, regions }] = pages;
-  return { providers: pages.flatMap((page) => page.items), totalCount, specialties, regions };
+function selectDirectory(data) {
+  const [{ totalCount, specialties, regions }] = data.pages;
+  return { providers: selectItems(data), totalCount, specialties, regions };
 }
 
 /** The infinite query of GET /providers: `{ providers, totalCount, specialties, regions }`. */
@@ -18,12 +19,10 @@ export function useProviders(filters = EMPTY_FILTERS) {
   const client = useApiClient();
   const params = toProviderParams(filters);
 
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['providers', params],
-    queryFn: ({ pageParam }) => listProviders(client, { ...params, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: mergePages,
+    fetchPage: (cursor) => listProviders(client, { ...params, cursor }),
+    select: selectDirectory,
     placeholderData: keepPreviousData,
     // Past searches would otherwise displace a profile's records from the bounded persisted cache.
     gcTime: hasActiveFilter(filters) ? 0 : Infinity,

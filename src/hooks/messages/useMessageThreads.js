@@ -1,19 +1,17 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
 import { listMessageThreads } from '../../api/messages';
 import { useApiClient } from '../../context/SessionContext';
 import { MESSAGE_THREADS_QUERY_KEY } from '../../services/cache/queryKeys';
+import { selectPages, usePagedQuery } from '../usePagedQuery';
 
 /** The user's `threads`, latest message first, and their infinite `query`. */
 export function useMessageThreads() {
   const client = useApiClient();
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     queryKey: MESSAGE_THREADS_QUERY_KEY,
-    queryFn: ({ pageParam: cursor }) => listMessageThreads(client, { cursor }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => listMessageThreads(client, { cursor }),
+    select: selectPages,
   });
-  const pages = query.data?.pages ?? [];
+  const pages = query.data ?? [];
 
   return {
     query,

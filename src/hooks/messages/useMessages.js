@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listMessages } from '../../api/messages';
@@ -6,6 +5,7 @@ import { useApiClient } from '../../context/SessionContext';
 import { getMessagesQueryKey } from '../../services/cache/queryKeys';
 import { mergeMessages } from '../../utils/messages/thread';
 import { useLocalWrites } from '../outbox/useOutbox';
+import { selectPages, usePagedQuery } from '../usePagedQuery';
 import { useRefetchOnFocus } from '../useRefetchOnFocus';
 
 /**
@@ -14,17 +14,16 @@ import { useRefetchOnFocus } from '../useRefetchOnFocus';
  */
 export function useMessages(profileId) {
   const client = useApiClient();
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     queryKey: getMessagesQueryKey(profileId),
-    queryFn: ({ pageParam: cursor }) => listMessages(client, { profileId, cursor }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => listMessages(client, { profileId, cursor }),
+    select: selectPages,
   });
   useRefetchOnFocus(query);
 
   // `mergeMessages` selects the acknowledged writes by sequence, so it takes all of them.
   const localWrites = useLocalWrites(profileId, 0);
-  const pages = query.data?.pages;
+  const pages = query.data;
   const messages = useMemo(() => mergeMessages(pages ?? [], localWrites), [pages, localWrites]);
 
   // By default, `fetchNextPage` cancels a refetch, which would drop the newest messages.

@@ -31,7 +31,7 @@ export function useReadPosition(profileId, { query, messages }) {
     onSuccess: () => invalidateThreadQueries(queryClient, profileId),
   });
 
-  const lastReadSequence = query.data?.pages[0].lastReadSequence;
+  const lastReadSequence = query.data?.[0].lastReadSequence;
   const unreadMessages = listUnreadMessages(messages, { userId: user.id, lastReadSequence });
   const lastUnreadId = unreadMessages.at(-1)?.id;
 

@@ -5,14 +5,14 @@ import { useApiClient } from '../../context/SessionContext';
 import { CASELOAD_QUERY_KEY } from '../../services/cache/queryKeys';
 import { buildCaseloadRows } from '../../utils/patient/caseload';
 import { useDebouncedValue } from '../useDebouncedValue';
-import { usePagedQuery } from '../usePagedQuery';
+import { selectPages, usePagedQuery } from '../usePagedQuery';
 
 function useCaseloadPages(params, queryOptions) {
   const client = useApiClient();
   return usePagedQuery({
     queryKey: [...CASELOAD_QUERY_KEY, params],
     fetchPage: (cursor) => listCaseload(client, { ...params, cursor }),
-    select: (data) => data.pages,
+    select: selectPages,
     ...queryOptions,
   });
 }

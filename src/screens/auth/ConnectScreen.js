@@ -6,12 +6,11 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod/v3';
 
 import { getErrorCode } from '../../api/errors';
-import { CodeInput } from '../../components/auth/CodeInput';
+import { CodeField } from '../../components/auth/CodeField';
 import { SubjectTypePicker } from '../../components/auth/SubjectTypePicker';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { FieldError } from '../../components/FieldError';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -31,7 +30,7 @@ const connectSchema = z.object({
 export function ConnectScreen({ navigation }) {
   const { t } = useTranslation();
   const hasProfile = Boolean(useActiveProfile().profile);
-  const redeemInvite = useRedeemInvite();
+  const redeemMutation = useRedeemInvite();
   const [isConfirmationVisible, setIsConfirmationVisible] = useState(false);
   const { control, handleSubmit, setError, setValue, clearErrors } = useForm({
     resolver: zodResolver(connectSchema),
@@ -59,7 +58,7 @@ export function ConnectScreen({ navigation }) {
 
   async function connectProfile(values) {
     try {
-      await redeemInvite.mutateAsync(values);
+      await redeemMutation.mutateAsync(values);
     } catch (error) {
       reportError(error);
       return;
@@ -97,24 +96,16 @@ export function ConnectScreen({ navigation }) {
       }
     >
       <ScreenScrollView>
-        <Controller
-          control={control}
-          name="code"
-          render={({ field, fieldState }) => (
-            <Card>
-              <CodeInput
-                label={t('connect.codeLabel')}
-                length={INVITE_CODE_LENGTH}
-                autoCapitalize="characters"
-                autoComplete="off"
-                value={field.value}
-                isInvalid={fieldState.invalid}
-                onChangeText={changeCode}
-              />
-              <FieldError message={fieldState.error?.message} />
-            </Card>
-          )}
-        />
+        <Card>
+          <CodeField
+            control={control}
+            label={t('connect.codeLabel')}
+            length={INVITE_CODE_LENGTH}
+            autoCapitalize="characters"
+            autoComplete="off"
+            onChangeText={changeCode}
+          />
+        </Card>
         <Controller
           control={control}
           name="subjectType"

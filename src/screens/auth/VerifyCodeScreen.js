@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { getErrorCode } from '../../api/errors';
 import { AppText } from '../../components/AppText';
-import { CodeInput } from '../../components/auth/CodeInput';
+import { SignInCodeField } from '../../components/auth/CodeField';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FieldError } from '../../components/FieldError';
 import { PlateIllustration } from '../../components/PlateIllustration';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -20,11 +19,9 @@ import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { normalizeSignInCode } from '../../utils/codes';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { translateIssue } from '../../utils/validation';
+import { signInCodeSchema } from '../../utils/validation';
 
-const codeSchema = z.object({
-  code: z.string().length(SIGN_IN_CODE_LENGTH, translateIssue('auth.verify.incompleteCode')),
-});
+const codeSchema = z.object({ code: signInCodeSchema });
 
 /** `route.params.code` comes from a sign-in link and is submitted at once. */
 export function VerifyCodeScreen({ route }) {
@@ -90,24 +87,7 @@ export function VerifyCodeScreen({ route }) {
         <Card>
           <PlateIllustration icon="mark-email-unread" />
           <AppText align="center">{t('auth.verify.instructions')}</AppText>
-          <Controller
-            control={control}
-            name="code"
-            render={({ field, fieldState }) => (
-              <>
-                <CodeInput
-                  label={t('auth.verify.codeLabel')}
-                  length={SIGN_IN_CODE_LENGTH}
-                  inputMode="numeric"
-                  autoComplete="one-time-code"
-                  value={field.value}
-                  isInvalid={fieldState.invalid}
-                  onChangeText={changeCode}
-                />
-                <FieldError message={fieldState.error?.message} />
-              </>
-            )}
-          />
+          <SignInCodeField control={control} onChangeText={changeCode} />
           <AppText variant="secondary" align="center">
             {t('auth.verify.hint')}
           </AppText>

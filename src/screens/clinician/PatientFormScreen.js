@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { PatientForm } from '../../components/patient/PatientForm';
 import { PatientLoader } from '../../components/patient/PatientLoader';
 import { useServices } from '../../context/ServicesContext';
-import { useSnackbar } from '../../context/SnackbarContext';
 import { useCreateProfile, useUpdateProfile } from '../../hooks/patient/useProfiles';
 
 export function PatientFormScreen({ route }) {
@@ -29,8 +28,7 @@ function NewPatientForm() {
   const [profileId] = useState(crypto.createUuid);
   const createMutation = useCreateProfile(profileId);
 
-  async function createPatient({ values }) {
-    await createMutation.mutateAsync(values);
+  function openPatient() {
     navigation.popTo('Tabs', { screen: 'Caseload', params: { status: 'invited' } });
     navigation.navigate('Patient', { profileId });
   }
@@ -39,23 +37,19 @@ function NewPatientForm() {
     <PatientForm
       title={t('patient.form.newTitle')}
       submitLabel={t('patient.form.create')}
-      isSaved={createMutation.isSuccess}
-      onSubmit={createPatient}
+      onSubmit={({ values }) => createMutation.mutateAsync(values)}
+      onSuccess={openPatient}
     />
   );
 }
 
 function ExistingPatientForm({ profile }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
   const updateMutation = useUpdateProfile(profile.id);
 
   // Sending an unchanged field would overwrite a colleague's edit of it since the form opened.
-  async function updatePatient({ changedValues }) {
-    await updateMutation.mutateAsync(changedValues);
-    showSnackbar(t('patient.form.saved'));
-    navigation.goBack();
+  function updatePatient({ changedValues }) {
+    return updateMutation.mutateAsync(changedValues);
   }
 
   return (
@@ -63,7 +57,7 @@ function ExistingPatientForm({ profile }) {
       profile={profile}
       title={t('patient.menu.edit')}
       submitLabel={t('common.saveChanges')}
-      isSaved={updateMutation.isSuccess}
+      successMessage={t('patient.form.saved')}
       onSubmit={updatePatient}
     />
   );

@@ -1,20 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../../api/errors';
 import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { FoodCategoryFields } from '../../components/plan/FoodCategoryFields';
-import { PlanFormLayout } from '../../components/plan/PlanFormLayout';
 import { RemoveFoodButton } from '../../components/plan/RemoveFoodButton';
 import { TargetLevelCard } from '../../components/plan/TargetLevelCard';
 import { SafetyNote } from '../../components/today/SafetyNote';
 import { MAX_LEVEL } from '../../constants/levels';
 import { useDraftState, usePlanDraft } from '../../context/PlanDraftContext';
 import { useLoggedFoods, useSaveFood } from '../../hooks/plan/usePlanFoods';
-import { getErrorMessage } from '../../utils/errorMessages';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { listSourceCandidates } from '../../utils/plan/chains';
 import { findFood } from '../../utils/plan/content';
 import { removeFood } from '../../utils/plan/edits';
@@ -46,10 +44,14 @@ export function PlanFoodFormScreen({ navigation, route }) {
   const [isRemoved, setIsRemoved] = useState(false);
   const isNew = !food.foodId;
   const sourceFoods = listSourceCandidates(foods, food.foodId);
-  const { control, handleSubmit, reset, setError } = useForm({
-    resolver: zodResolver(createFoodSchema(foods.filter(({ foodId }) => foodId !== food.foodId))),
+  const { form, submitForm, setRootError } = useRequestForm({
+    schema: createFoodSchema(foods.filter(({ foodId }) => foodId !== food.foodId)),
     defaultValues: getDefaultValues(food, sourceFoods),
+    saveValues: (values) => saveFood(food, values),
+    onSuccess: closeForm,
+    onError: handleSaveError,
   });
+  const { control, reset } = form;
 
   useEffect(() => editor.suspendMerges(), [editor]);
 
@@ -67,10 +69,6 @@ export function PlanFoodFormScreen({ navigation, route }) {
   }
 
   function closeForm(addedFoodId) {
-    // The user can close the form while its request is in flight.
-    if (!navigation.isFocused()) {
-      return;
-    }
     if (isForStep) {
       navigation.popTo('PlanStepForm', { addedFoodId }, { merge: true });
     } else {
@@ -78,26 +76,23 @@ export function PlanFoodFormScreen({ navigation, route }) {
     }
   }
 
-  async function submitFood(values) {
-    try {
-      closeForm(await saveFood(food, values));
-    } catch (error) {
-      if (getErrorCode(error) === 'food_name_taken') {
-        setError('name', { message: t('plan.foodForm.takenName') });
-      } else {
-        setError('root', { message: getErrorMessage(error) });
-      }
+  function handleSaveError(error) {
+    if (getErrorCode(error) === 'food_name_taken') {
+      form.setError('name', { message: t('plan.foodForm.takenName') });
+    } else {
+      setRootError(error);
     }
   }
 
   return (
-    <PlanFormLayout
+    <FormScreen
+      variant="close"
       control={control}
       title={isNew ? t('plan.foodForm.newTitle') : t('plan.foodForm.editTitle')}
       subtitle={t('common.forProfile', { name: profile.displayName })}
       trailing={!isNew && <RemoveFoodButton food={food} onRemove={handleRemove} />}
       submitLabel={isNew ? t('plan.addToPlan') : t('common.done')}
-      onSubmit={handleSubmit(submitFood)}
+      onSubmit={submitForm}
     >
       <Card>
         <SafetyNote note={profile.safetyNote} />
@@ -113,6 +108,6 @@ export function PlanFoodFormScreen({ navigation, route }) {
         <FoodCategoryFields control={control} sourceFoods={sourceFoods} />
       </Card>
       <TargetLevelCard control={control} recentLevel={getRecentLevel(food.foodId)} />
-    </PlanFormLayout>
+    </FormScreen>
   );
 }

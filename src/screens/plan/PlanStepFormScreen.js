@@ -4,9 +4,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { FoodSelectField } from '../../components/plan/FoodSelectField';
-import { PlanFormLayout } from '../../components/plan/PlanFormLayout';
 import { WeekdaysCard } from '../../components/plan/WeekdaysCard';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EDITOR_STEP_KINDS, WEEKDAYS } from '../../constants/plans';
@@ -60,7 +60,8 @@ export function PlanStepFormScreen({ navigation, route }) {
   }
 
   return (
-    <PlanFormLayout
+    <FormScreen
+      variant="close"
       control={control}
       title={isNew ? t('plan.stepForm.newTitle') : t('plan.stepForm.editTitle')}
       subtitle={t('common.forProfile', { name: profile.displayName })}
@@ -99,6 +100,6 @@ export function PlanStepFormScreen({ navigation, route }) {
         />
       </Card>
       <WeekdaysCard control={control} />
-    </PlanFormLayout>
+    </FormScreen>
   );
 }

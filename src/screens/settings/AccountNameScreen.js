@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { IconText } from '../../components/IconText';
-import { SettingsForm } from '../../components/settings/SettingsForm';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useSession } from '../../context/SessionContext';
 import { useUpdateAccount } from '../../hooks/account/useAccount';
@@ -30,10 +30,11 @@ export function AccountNameScreen() {
   });
 
   return (
-    <SettingsForm
+    <FormScreen
       title={t(`settings.name.title.${user.role}`)}
       subtitle={user.email}
       control={form.control}
+      submitLabel={t('common.save')}
       onSubmit={submitForm}
     >
       <Card>
@@ -55,6 +56,6 @@ export function AccountNameScreen() {
         )}
         <IconText icon="visibility">{t(`settings.name.audience.${user.role}`)}</IconText>
       </Card>
-    </SettingsForm>
+    </FormScreen>
   );
 }

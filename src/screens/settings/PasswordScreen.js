@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
 import { IconText } from '../../components/IconText';
 import { PasswordField } from '../../components/PasswordField';
 import { EmailCodeCard } from '../../components/settings/EmailCodeCard';
-import { SettingsForm } from '../../components/settings/SettingsForm';
 import { MIN_PASSWORD_LENGTH } from '../../constants/limits';
 import { useSession } from '../../context/SessionContext';
 import { usePasswordForm } from '../../hooks/account/usePasswordForm';
@@ -23,10 +23,11 @@ export function PasswordScreen() {
   } = usePasswordForm();
 
   return (
-    <SettingsForm
+    <FormScreen
       title={t('settings.password.title')}
       subtitle={user.email}
       control={control}
+      submitLabel={t('common.save')}
       onSubmit={submitForm}
     >
       {verificationMethod === 'currentPassword' && (
@@ -64,6 +65,6 @@ export function PasswordScreen() {
         <IconText icon="devices">{t('settings.password.devicesNotice')}</IconText>
         <IconText icon="mail-outline">{t('settings.password.linkNotice')}</IconText>
       </Card>
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { IconText } from '../../components/IconText';
-import { SettingsForm } from '../../components/settings/SettingsForm';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useSession } from '../../context/SessionContext';
 import { useUpdateClinic } from '../../hooks/account/useAccount';
@@ -24,10 +24,11 @@ export function ReplyHoursScreen() {
   });
 
   return (
-    <SettingsForm
+    <FormScreen
       title={t('settings.replyHours.title')}
       subtitle={clinic.name}
       control={form.control}
+      submitLabel={t('common.save')}
       onSubmit={submitForm}
     >
       <Card>
@@ -39,6 +40,6 @@ export function ReplyHoursScreen() {
         />
         <IconText icon="visibility">{t('settings.replyHours.audience')}</IconText>
       </Card>
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -33,6 +33,9 @@ export function findOwnCompletion(step, completions, userId) {
   );
 }
 
+/** Returns undefined unless the last done practice of `step` has a level. */
 export function findLastPracticeResult(step, lastPracticeResults) {
-  return lastPracticeResults.find(({ seriesId }) => seriesId === step.seriesId);
+  return lastPracticeResults.find(
+    ({ seriesId, levelReached }) => seriesId === step.seriesId && levelReached !== null,
+  );
 }

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { suspendApp } from '../../support/appState';
-import { pressButton, pressControl } from '../../support/interactions';
+import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { createMessage } from '../../support/messageFactories';
 import { renderApp } from '../../support/renderApp';
 import { createClinicianFixture } from '../../support/testServer';
@@ -45,4 +45,19 @@ it('leaves a message unread while the app lock covers its thread', async () => {
 
   await screen.findByText('How did lunch go?', { includeHiddenElements: true });
   expect(server.db.messages.at(-1).readAt).toBeNull();
+});
+
+it('shows changed reply hours in a thread that was already cached', async () => {
+  await openInbox();
+  await pressButton(/^Maya/);
+  await pressButton('Back');
+  await pressControl('tab', 'Profile');
+  await pressButton(/^Reply hours/);
+  await fillField('When does the clinic reply?', 'on Tuesdays');
+  await pressButton('Save');
+
+  await pressControl('tab', /^Messages/);
+  await pressButton(/^Maya/);
+
+  expect(await screen.findByText('Replies on Tuesdays')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { createActiveProfile, createClinician } from '../../support/factories';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { dropResponses } from '../../support/serverFaults';
+import { delayResponses, dropResponses } from '../../support/serverFaults';
 import { createTestServer, listRequests, publishProfileChange } from '../../support/testServer';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -146,6 +146,34 @@ describe('PatientFormScreen', () => {
 
     expect(await screen.findByText('Getting started')).toBeOnTheScreen();
     expect(server.db.profiles).toMatchObject([{ displayName: 'Noor', ageBand: 'teen' }]);
+  });
+
+  it('stays on the patient when a save succeeds after its form was closed', async () => {
+    const { server } = await renderMenuAction(/^Edit details/);
+    const releaseResponses = delayResponses(server, 'PATCH /profiles/{id}');
+    await fillField('Name', 'Maya R.');
+    await pressButton('Save changes');
+    await pressButton('Close');
+
+    await act(async () => releaseResponses());
+
+    await screen.findByText('Details saved');
+    expect(screen.getByRole('button', { name: 'Patient options' })).toBeOnTheScreen();
+  });
+
+  it('reports a save that fails after its form was closed', async () => {
+    const { server, goOffline } = await renderMenuAction(/^Edit details/);
+    const releaseResponses = delayResponses(server, 'PATCH /profiles/{id}');
+    await fillField('Name', 'Maya R.');
+    await pressButton('Save changes');
+    await pressButton('Close');
+    await goOffline();
+
+    await act(async () => releaseResponses());
+
+    expect(
+      await screen.findByText(/^We couldn't save that\. Check your connection/),
+    ).toBeOnTheScreen();
   });
 
   it("keeps a colleague's concurrent edit of another field", async () => {

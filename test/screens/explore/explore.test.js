@@ -37,7 +37,7 @@ describe('Resources', () => {
   });
 
   it('opens an article of the second page after an offline restart', async () => {
-    const resources = Array.from({ length: 51 }, (_, index) => ({
+    const resources = Array.from({ length: 101 }, (_, index) => ({
       title: `Article ${index}`,
       body: `Body ${index}`,
     }));
@@ -46,9 +46,9 @@ describe('Resources', () => {
     await app.goOffline();
     await app.restartApp();
 
-    fireEvent.press(await screen.findByText('Article 50'));
+    fireEvent.press(await screen.findByText('Article 100'));
 
-    expect(await screen.findByText('Body 50')).toBeOnTheScreen();
+    expect(await screen.findByText('Body 100')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,6 @@
 import {
   findEffectiveCompletion,
+  findLastPracticeResult,
   selectStepsForWeekday,
 } from '../../../src/utils/entries/planSteps';
 
@@ -42,5 +43,16 @@ describe('findEffectiveCompletion', () => {
     expect(
       findEffectiveCompletion(step, [{ seriesId: 'series-2', state: 'done' }]),
     ).toBeUndefined();
+  });
+});
+
+describe('findLastPracticeResult', () => {
+  it.each([
+    [0, { seriesId: 'series-1', levelReached: 0 }],
+    [null, undefined],
+  ])('maps a result with levelReached %p to %j', (levelReached, expectedResult) => {
+    const results = [{ seriesId: 'series-1', levelReached }];
+
+    expect(findLastPracticeResult({ seriesId: 'series-1' }, results)).toEqual(expectedResult);
   });
 });

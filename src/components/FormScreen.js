@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { DiscardChangesDialog } from '../DiscardChangesDialog';
-import { FormError } from '../FormError';
-import { Screen } from '../Screen';
-import { ScreenHeader } from '../ScreenHeader';
-import { ScreenScrollView } from '../ScreenScrollView';
-import { SubmitButton } from '../SubmitButton';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { FormError } from './FormError';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { ScreenScrollView } from './ScreenScrollView';
+import { SubmitButton } from './SubmitButton';
 
-/** The frame of the food, step and template forms. Other props reach ScreenHeader. */
-export function PlanFormLayout({ control, submitLabel, onSubmit, children, ...headerProps }) {
+/** The screen around the fields (`children`) of a form. Other props reach ScreenHeader. */
+export function FormScreen({ control, submitLabel, onSubmit, children, ...headerProps }) {
   const navigation = useNavigation();
 
   // A second press during the closing animation must not submit again.
@@ -20,7 +20,7 @@ export function PlanFormLayout({ control, submitLabel, onSubmit, children, ...he
 
   return (
     <Screen
-      header={<ScreenHeader variant="close" {...headerProps} />}
+      header={<ScreenHeader {...headerProps} />}
       actions={
         <>
           <FormError control={control} />
