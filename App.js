@@ -26,7 +26,7 @@ export function App({ services }) {
   if (!hasLoadedFonts && !fontError) {
     return null;
   }
-  // PaperProvider hosts dialogs and sheets, so it is inside the providers that they read.
+  // AppLockGate hosts dialogs and sheets, so it is inside the providers that they read.
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

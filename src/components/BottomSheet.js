@@ -1,26 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../constants/theme';
-import { useKeyboardDismissal } from '../hooks/useKeyboardDismissal';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ModalPortal } from './ModalPortal';
+
+// On iOS, Paper wraps the sheet in a content-sized view, so a percentage would clip every sheet.
+const MAX_WINDOW_HEIGHT_RATIO = 0.88;
 
 /** A modal sheet for menus and pickers. Text entry belongs on a screen, not in a sheet. */
 export function BottomSheet({ isVisible, title, onDismiss, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  useKeyboardDismissal(isVisible);
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
 
   return (
-    <Portal>
+    <ModalPortal isVisible={isVisible} title={title}>
       <Modal
         visible={isVisible}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.modal}
-        contentContainerStyle={styles.sheet}
+        contentContainerStyle={[styles.sheet, { maxHeight }]}
         onDismiss={onDismiss}
       >
         <View role="dialog" aria-label={title} style={styles.dialog}>
@@ -42,14 +45,13 @@ export function BottomSheet({ isVisible, title, onDismiss, children }) {
           </ScrollView>
         </View>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    maxHeight: '88%',
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surface,

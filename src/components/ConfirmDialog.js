@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
 import { colors, radii, spacing } from '../constants/theme';
-import { useKeyboardDismissal } from '../hooks/useKeyboardDismissal';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
+import { ModalPortal } from './ModalPortal';
+
+// On iOS, Paper wraps the dialog in a content-sized view, so a percentage would clip its buttons.
+const MAX_WINDOW_HEIGHT_RATIO = 0.85;
 
 export function ConfirmDialog({
   isVisible,
@@ -21,14 +24,14 @@ export function ConfirmDialog({
   onCancel,
 }) {
   const { t } = useTranslation();
-  useKeyboardDismissal(isVisible);
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
 
   return (
-    <Portal>
+    <ModalPortal isVisible={isVisible} title={title}>
       <Dialog
         visible={isVisible}
         dismissable={!isLoading}
-        style={styles.dialog}
+        style={[styles.dialog, { maxHeight }]}
         onDismiss={onCancel}
       >
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
@@ -53,12 +56,12 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </ModalPortal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: radii.card, backgroundColor: colors.surface },
+  dialog: { borderRadius: radii.card, backgroundColor: colors.surface },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   actions: { gap: spacing.xs, marginTop: spacing.md },
 });

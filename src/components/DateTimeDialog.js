@@ -26,13 +26,7 @@ export function DateTimeDialog({
   const pickerProps = { mode, minimumDate, maximumDate, value: selectedValue };
 
   if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(event, date) => onConfirm(date)}
-        onDismiss={onDismiss}
-      />
-    );
+    return <AndroidDateTimeDialog {...pickerProps} onConfirm={onConfirm} onDismiss={onDismiss} />;
   }
   return (
     <BottomSheet isVisible title={title} onDismiss={onDismiss}>
@@ -48,6 +42,14 @@ export function DateTimeDialog({
       <Button label={t('common.done')} onPress={() => onConfirm(selectedValue)} />
     </BottomSheet>
   );
+}
+
+function AndroidDateTimeDialog({ onConfirm, onDismiss, ...pickerProps }) {
+  const { DateTimePicker } = useServices();
+  // The dialog calls the handlers of its first render. New ones only reset the user's selection.
+  const [handlers] = useState({ onValueChange: (event, date) => onConfirm(date), onDismiss });
+
+  return <DateTimePicker {...pickerProps} {...handlers} />;
 }
 
 const styles = StyleSheet.create({

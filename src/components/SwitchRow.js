@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { ListRow } from './ListRow';
@@ -10,9 +11,11 @@ export function SwitchRow({ title, isOn, isDisabled = false, onChange, ...rowPro
       trailing={
         <Switch
           accessible
-          aria-label={title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={title}
           value={isOn}
           disabled={isDisabled}
+          style={styles.switch}
           onValueChange={onChange}
         />
       }
@@ -20,3 +23,8 @@ export function SwitchRow({ title, isOn, isDisabled = false, onChange, ...rowPro
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The default on iOS is `flex-start`.
+  switch: { alignSelf: 'center' },
+});

@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { IconText } from '../components/IconText';
@@ -24,7 +25,7 @@ export function SnackbarProvider({ children }) {
   return (
     <SnackbarContext value={showSnackbar}>
       {children}
-      <View style={styles.overlay}>
+      <KeyboardStickyView style={styles.overlay}>
         <Snackbar
           key={snackbar.key}
           visible={snackbar.isVisible}
@@ -36,7 +37,7 @@ export function SnackbarProvider({ children }) {
             {snackbar.message}
           </IconText>
         </Snackbar>
-      </View>
+      </KeyboardStickyView>
     </SnackbarContext>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
+import { ModalHost } from '../components/ModalPortal';
 import { Screen } from '../components/Screen';
 import { useAppLock } from '../context/AppLockContext';
 import { useAppSwitcherProtection } from '../hooks/account/useAppSwitcherProtection';
@@ -8,7 +8,7 @@ import { LockScreen } from '../screens/LockScreen';
 
 /**
  * Covers `children` while the app is locked. They stay mounted, so forms keep their text. Their
- * dialogs and sheets render in the inner Portal.Host, which is covered with them.
+ * dialogs and sheets render in the first ModalHost, which is covered with them.
  */
 export function AppLockGate({ children }) {
   const { isLocked, isSuspended } = useAppLock();
@@ -21,10 +21,12 @@ export function AppLockGate({ children }) {
         collapsable={false}
         style={[styles.content, isLocked && styles.covered]}
       >
-        <Portal.Host>{children}</Portal.Host>
+        <ModalHost>{children}</ModalHost>
       </View>
       {isLocked && (
-        <View style={StyleSheet.absoluteFill}>{isSuspended ? <Screen /> : <LockScreen />}</View>
+        <View style={StyleSheet.absoluteFill}>
+          <ModalHost>{isSuspended ? <Screen /> : <LockScreen />}</ModalHost>
+        </View>
       )}
     </>
   );

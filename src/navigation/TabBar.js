@@ -1,11 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { colors, radii, shadows, spacing } from '../constants/theme';
+
+// iOS has no trait for `tablist` or `tab`, and Android throws on `tabbar`.
+const ROLE_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 /** Reads the screen options `title`, `tabBarIconName` and `tabBarBadge` (an unread count). */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -18,7 +24,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View
-      role="tablist"
+      {...ROLE_PROPS}
+      collapsable={false}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       {state.routes.map((route, index) => (

@@ -1,27 +1,26 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../constants/theme';
-import { useKeyboardDismissal } from '../../hooks/useKeyboardDismissal';
 import { IconButton } from '../IconButton';
+import { ModalPortal } from '../ModalPortal';
 import { PhotoImage } from './PhotoImage';
 import { ZoomView } from './ZoomView';
 
 export function PhotoViewer({ photoId, isVisible, onDismiss }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  useKeyboardDismissal(isVisible);
 
   return (
-    <Portal>
+    <ModalPortal isVisible={isVisible} title={t('photos.photo')}>
       <Modal
         visible={isVisible}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.modal}
-        contentContainerStyle={styles.fill}
+        contentContainerStyle={styles.surface}
         onDismiss={onDismiss}
       >
         <View role="dialog" aria-label={t('photos.photo')} style={styles.fill}>
@@ -37,12 +36,14 @@ export function PhotoViewer({ photoId, isVisible, onDismiss }) {
           />
         </View>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
+  // On iOS, Paper's inner surface layer fills a `height`, but collapses to zero under `flex`.
+  surface: { height: '100%', backgroundColor: colors.text },
   fill: { flex: 1, backgroundColor: colors.text },
   close: { position: 'absolute', left: spacing.lg },
 });
