@@ -13,7 +13,7 @@ const listCaseloadRoute = createRoute({
   responses: {
     200: describeJsonResponse(
       caseloadPageSchema,
-      'Profiles with a review reason first, then by name',
+      'Message and diary reasons first, then other review reasons, then none; each by name',
     ),
     ...describeErrors({ 403: 'forbidden' }),
   },

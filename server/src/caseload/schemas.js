@@ -7,7 +7,11 @@ import { countSchema, foodReferenceSchema, practiceSummarySchema } from '../prog
 
 const statusSchema = z.enum(profileStatusEnum.enumValues);
 
-const cursorSchema = z.object({ id: idSchema, hasReviewReason: z.boolean() });
+const cursorSchema = z.object({
+  id: idSchema,
+  hasReviewReason: z.boolean(),
+  hasMessageOrDiaryReason: z.boolean(),
+});
 
 export const caseloadQuerySchema = createPageQuerySchema(cursorSchema).extend({
   status: statusSchema.optional().describe('Defaults to active and invited profiles'),

@@ -4,6 +4,7 @@ import {
   createClinicianClient,
   createInvitedProfile,
 } from '../support/factories.js';
+import { sendMessage } from '../support/messageFactories.js';
 import { listAllPages } from '../support/pages.js';
 import { completeStep, createPatient, logLevels } from '../support/progressFactories.js';
 import { publishPracticePlan } from '../support/recordFactories.js';
@@ -87,6 +88,16 @@ describe('GET /caseload', () => {
       expect(listNames(items)).toEqual(['ben', 'ben', 'Élodie', 'Zoe', 'Ada']);
     },
   );
+
+  it.each([1, 50])('orders unread messages before other reasons, with limit %i', async (limit) => {
+    const clinician = await createCaseload(['Ada', 'Ben']);
+    const { family, profile } = await createPatient(server, { clinician, displayName: 'Zoe' });
+    await sendMessage(family, profile);
+
+    const items = await listAllPages(clinician, '/caseload', { limit });
+
+    expect(listNames(items)).toEqual(['Zoe', 'Ada', 'Ben']);
+  });
 
   it('skips no row when the last row of a page loses its review reason', async () => {
     const clinician = await createCaseload(['Ada', 'Ben', 'Cleo']);

@@ -10,6 +10,7 @@ import { ScreenList } from '../../components/ScreenList';
 import { useMessageThreads } from '../../hooks/messages/useMessageThreads';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { sortThreads } from '../../utils/messages/thread';
 
 export function InboxScreen({ navigation }) {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ export function InboxScreen({ navigation }) {
     >
       <ScreenList
         query={query}
-        data={threads}
+        data={sortThreads(threads)}
         keyExtractor={(thread) => thread.profileId}
         renderItem={({ item: thread, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === threads.length - 1}>

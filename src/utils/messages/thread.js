@@ -40,3 +40,11 @@ export function buildMessageRows(messages, firstUnreadId) {
   });
   return rows.reverse();
 }
+
+/** Sorts the threads without a message by name. The server lists them last, by profile id. */
+export function sortThreads(threads) {
+  const emptyThreads = threads
+    .filter(({ lastMessage }) => !lastMessage)
+    .sort((first, second) => first.displayName.localeCompare(second.displayName));
+  return [...threads.filter(({ lastMessage }) => lastMessage), ...emptyThreads];
+}

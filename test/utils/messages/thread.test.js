@@ -2,6 +2,7 @@ import {
   buildMessageRows,
   listUnreadMessages,
   mergeMessages,
+  sortThreads,
 } from '../../../src/utils/messages/thread';
 
 function buildMessage(sequence, fields) {
@@ -61,4 +62,20 @@ describe('buildMessageRows', () => {
 
     expect(newestRow).toMatchObject(expectedRow);
   });
+});
+
+it('sorts only the threads without a message by name', () => {
+  const threads = [
+    { displayName: 'Theo', lastMessage: { body: 'Latest' } },
+    { displayName: 'Milo', lastMessage: { body: 'Earlier' } },
+    { displayName: 'Wren', lastMessage: null },
+    { displayName: 'Ada', lastMessage: null },
+  ];
+
+  expect(sortThreads(threads).map((thread) => thread.displayName)).toEqual([
+    'Theo',
+    'Milo',
+    'Ada',
+    'Wren',
+  ]);
 });
