@@ -9,9 +9,9 @@ import {
 } from 'react';
 
 import { getDraftQueryKey } from '../hooks/plan/usePlans';
-import { createDraftEditor } from '../services/planDraft/draftEditor';
+import { restoreDraftEditor, startDraftBackup } from '../services/planDraft/draftBackup';
 import { useServices } from './ServicesContext';
-import { useApiClient } from './SessionContext';
+import { useApiClient, useUserScope } from './SessionContext';
 
 const PlanDraftContext = createContext(null);
 
@@ -21,8 +21,9 @@ export function PlanDraftProvider({ profile, draftQuery, children }) {
   const client = useApiClient();
   const queryClient = useQueryClient();
   const { crypto } = useServices();
+  const { preferences } = useUserScope();
   const [editor] = useState(() =>
-    createDraftEditor({
+    restoreDraftEditor(preferences, {
       client,
       draft,
       createSeriesId: crypto.createUuid,
@@ -36,6 +37,12 @@ export function PlanDraftProvider({ profile, draftQuery, children }) {
   useEffect(() => {
     editor.receiveDraft(draft);
   }, [editor, draft]);
+
+  useEffect(() => {
+    // Sends the restored edits, if any.
+    editor.saveDraft();
+    return startDraftBackup(preferences, editor);
+  }, [editor, preferences]);
 
   const value = useMemo(() => ({ profile, editor, refetchDraft }), [profile, editor, refetchDraft]);
 

@@ -20,7 +20,7 @@ export function SessionProvider({ children }) {
   const queryClient = useQueryClient();
   const [manager] = useState(() => createSessionManager({ services, queryClient }));
   const state = useSyncExternalStore(manager.subscribe, manager.getState);
-  const { status, userScope, isNewSignIn, isExpired, signInEmail } = state;
+  const { status, userScope, isNewSignIn, expiredEmail, signInEmail } = state;
 
   const isSignedIn = status === 'signedIn';
   const { data: me } = useQuery({ ...getMeQueryOptions(userScope?.client), enabled: isSignedIn });
@@ -34,8 +34,8 @@ export function SessionProvider({ children }) {
   }, [manager]);
 
   const session = useMemo(
-    () => ({ status, user, isNewSignIn, isExpired, signInEmail, ...manager.actions }),
-    [status, user, isNewSignIn, isExpired, signInEmail, manager],
+    () => ({ status, user, isNewSignIn, expiredEmail, signInEmail, ...manager.actions }),
+    [status, user, isNewSignIn, expiredEmail, signInEmail, manager],
   );
 
   return (
@@ -51,7 +51,7 @@ export function SessionProvider({ children }) {
  * - `status`: 'loading', 'signedOut', 'signedIn', or 'unavailable' when the phone's storage could
  *   not be read, which `restoreSession()` retries.
  * - `isNewSignIn`: the user signed in during this launch.
- * - `isExpired`: the server ended the last session.
+ * - `expiredEmail`: the address of the last session if the server ended it, else null.
  * - `signInEmail`: the address that last requested a code, kept across launches.
  */
 export function useSession() {

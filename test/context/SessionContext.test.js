@@ -61,7 +61,7 @@ describe('sign-in', () => {
       .catch(getErrorCode);
 
     expect(errorCode).toBe('invalid_credentials');
-    expect(session.current).toMatchObject({ status: 'signedOut', isExpired: false });
+    expect(session.current).toMatchObject({ status: 'signedOut', expiredEmail: null });
   });
 
   it('has the profiles on the first signed-in render', async () => {
@@ -142,7 +142,7 @@ describe('a 401 response', () => {
   it('marks the session as expired and keeps only the outbox', async () => {
     const { session, user } = await renderExpiredSessionWithUnsentMeal();
 
-    expect(session.current.isExpired).toBe(true);
+    expect(session.current.expiredEmail).toBe('user0@example.org');
     expect(await AsyncStorage.getAllKeys()).toEqual(['isInstalled', `users/${user.id}/outbox/1`]);
   });
 
@@ -181,7 +181,7 @@ describe('sign-out', () => {
 
     await act(() => session.current.signOut());
 
-    expect(session.current).toMatchObject({ status: 'signedOut', user: null, isExpired: false });
+    expect(session.current).toMatchObject({ status: 'signedOut', user: null, expiredEmail: null });
     expect(server.db.userIdsByToken.size).toBe(0);
     expect(server.socketConnections.size).toBe(0);
   });

@@ -36,12 +36,12 @@ it('erases the data and reports no expiry when a 401 precedes the response', asy
   const deletion = session.current.deleteAccount();
   await setSocketReachable(false);
   await setSocketReachable(true);
-  await waitFor(() => expect(session.current.isExpired).toBe(true));
+  await waitFor(() => expect(session.current.expiredEmail).toBe('user0@example.org'));
 
   releaseResponses();
   await act(() => deletion);
 
-  expect(session.current.isExpired).toBe(false);
+  expect(session.current.expiredEmail).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual(['isInstalled']);
 });
 

@@ -60,7 +60,7 @@ it('expires the session after the server closes the socket of a revoked one', as
 
   await closeSockets(fixture.server);
 
-  await waitFor(() => expect(session.current.isExpired).toBe(true));
+  await waitFor(() => expect(session.current.expiredEmail).toBe('user0@example.org'));
 });
 
 it("passes an event's payload to the useSocketEvent handler", async () => {

@@ -28,11 +28,11 @@ const passwordSchema = linkSchema.extend({
 
 export function SignInForm({ onCodeSent }) {
   const { t } = useTranslation();
-  const { signInEmail, requestSignInCode, signInWithPassword } = useSession();
+  const { signInEmail, expiredEmail, requestSignInCode, signInWithPassword } = useSession();
   const [isPasswordMode, setIsPasswordMode] = useState(false);
   const { control, formState, handleSubmit, setError, clearErrors } = useForm({
     resolver: zodResolver(isPasswordMode ? passwordSchema : linkSchema),
-    defaultValues: { email: signInEmail ?? '', password: '' },
+    defaultValues: { email: signInEmail ?? expiredEmail ?? '', password: '' },
   });
 
   const submitForm = handleSubmit(async ({ email, password }) => {

@@ -19,7 +19,7 @@ const KEYBOARD_OFFSET = 200;
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const { isExpired, signInEmail } = useSession();
+  const { expiredEmail, signInEmail } = useSession();
   const [hasUnmatchedLink, setHasUnmatchedLink] = useState(false);
 
   useSignInLink((code) => {
@@ -41,7 +41,7 @@ export function SignInScreen({ navigation }) {
             {t('auth.tagline')}
           </AppText>
         </View>
-        {isExpired && <Banner icon="lock-clock" message={t('auth.sessionExpired')} />}
+        {expiredEmail && <Banner icon="lock-clock" message={t('auth.sessionExpired')} />}
         {hasUnmatchedLink && <Banner icon="link-off" message={t('auth.unmatchedLink')} />}
         <SignInForm onCodeSent={() => navigation.navigate('VerifyCode')} />
         {Boolean(signInEmail) && (

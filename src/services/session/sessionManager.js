@@ -13,7 +13,7 @@ const INITIAL_STATE = {
   user: null,
   userScope: null,
   isNewSignIn: false,
-  isExpired: false,
+  expiredEmail: null,
   signInEmail: null,
 };
 
@@ -97,8 +97,8 @@ export function createSessionManager({ services, queryClient }) {
       await lastUserScope.eraseCachedData();
       await credentialStore.removeSession();
       // A request in flight during a sign-out also answers 401, which is no expiry.
-      const { status, isExpired } = state.getValue();
-      return { status: 'signedOut', isExpired: isExpired || status === 'signedIn' };
+      const { user, expiredEmail } = state.getValue();
+      return { status: 'signedOut', expiredEmail: user?.email ?? expiredEmail };
     });
   }
 

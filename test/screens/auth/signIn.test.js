@@ -143,3 +143,12 @@ it('returns to sign-in with a notice after a 401', async () => {
 
   expect(await screen.findByText(/Please sign in again/)).toBeOnTheScreen();
 });
+
+it("prefills the expired session's address", async () => {
+  const { server, user } = createFamilyFixture();
+  failRequests(server, 'GET /today', { status: 401, code: 'unauthenticated' });
+
+  await renderApp({ server, user });
+
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('user0@example.org');
+});

@@ -184,6 +184,39 @@ describe('unsaved changes', () => {
     expect(findSavedDraft(fixture).routineText).toBe('Dinner at five');
   });
 
+  it('saves the text that an expired session interrupted, after the next sign-in', async () => {
+    const fixture = createPlanFixture();
+    const { server, user } = fixture;
+    await renderPlanEditor(fixture);
+    const stopFailing = failRequests(server, 'PUT /plans/draft', {
+      status: 401,
+      code: 'unauthenticated',
+    });
+    await fillRoutineText('Dinner at five');
+    await pressButton('Email me a sign-in link');
+    await screen.findByLabelText('Sign-in code');
+    stopFailing();
+
+    await fillField('Sign-in code', server.db.signInCodesByEmail.get(user.email));
+    await pressButton(/^Maya,/);
+    await pressButton('Edit plan');
+    await waitUntilSaved();
+
+    expect(findSavedDraft(fixture).routineText).toBe('Dinner at five');
+  });
+
+  it('does not restore text that the clinician discarded', async () => {
+    const app = await renderPlanEditor(createPlanFixture());
+    await app.goOffline();
+    await fillRoutineText('Dinner at five');
+    await pressButton('Back');
+    await pressButton('Leave');
+
+    await pressButton('Edit plan');
+
+    expect(await screen.findByText('Version 1 is active')).toBeOnTheScreen();
+  });
+
   it('saves before the editor closes', async () => {
     const fixture = createPlanFixture();
     await renderPlanEditor(fixture);

@@ -1,0 +1,49 @@
+import { PLAN_BACKUPS_PREFERENCE } from '../../constants/preferenceNames';
+import { createDraftEditor } from './draftEditor';
+import { getSaveStatus } from './draftState';
+
+function getBackup(preferences, profileId) {
+  return preferences.getPreference(PLAN_BACKUPS_PREFERENCE)?.[profileId];
+}
+
+/** An undefined `backup` removes it. After a failed disk write, the editor still has the edits. */
+function setBackup(preferences, profileId, backup) {
+  if (backup === getBackup(preferences, profileId)) {
+    return;
+  }
+  const backups = { ...preferences.getPreference(PLAN_BACKUPS_PREFERENCE), [profileId]: backup };
+  preferences.setPreference(PLAN_BACKUPS_PREFERENCE, backups).catch(() => {});
+}
+
+/**
+ * Calls `createDraftEditor`, from the profile's backup if there is one. The editor's `receiveDraft`
+ * then merges a newer server draft into the restored edits.
+ */
+export function restoreDraftEditor(preferences, editorOptions) {
+  const backup = getBackup(preferences, editorOptions.draft.profileId);
+  if (!backup) {
+    return createDraftEditor(editorOptions);
+  }
+  const editor = createDraftEditor({ ...editorOptions, draft: backup.savedDraft });
+  editor.updateContent(() => backup.content);
+  return editor;
+}
+
+/**
+ * Keeps the unsaved edits of `editor` on disk until the returned function is called. They outlive a
+ * killed app, and an expired session, whose storage closes before that call.
+ */
+export function startDraftBackup(preferences, editor) {
+  const { profileId } = editor.getState().savedDraft;
+  const unsubscribe = editor.subscribe(() => {
+    const state = editor.getState();
+    const { savedDraft, content } = state;
+    const isSaved = getSaveStatus(state) === 'saved';
+    setBackup(preferences, profileId, isSaved ? undefined : { savedDraft, content });
+  });
+
+  return function stopDraftBackup() {
+    unsubscribe();
+    setBackup(preferences, profileId, undefined);
+  };
+}
