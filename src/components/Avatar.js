@@ -6,18 +6,24 @@ import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 
 const AVATAR_TONES = ['secondary', 'accent', 'primary', 'warning', 'success'];
+const PROFILE_TONES = ['accent', 'success', 'secondary', 'warning', 'primary'];
 
 /** Hashes `name`, so a person has the same color on every screen. */
 function selectTone(name) {
   const hash = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
-  return tones[AVATAR_TONES[hash % AVATAR_TONES.length]];
+  return AVATAR_TONES[hash % AVATAR_TONES.length];
 }
 
-export function Avatar({ name, size = 40 }) {
+/** Selects by the index in the account's `profiles`, because siblings' names can hash alike. */
+export function getProfileTone(profileId, profiles) {
+  return PROFILE_TONES[profiles.findIndex(({ id }) => id === profileId) % PROFILE_TONES.length];
+}
+
+export function Avatar({ name, tone, size = 40 }) {
   if (!name) {
     return <IconCircle icon="person" tone="neutral" size={size} />;
   }
-  const { color, containerColor } = selectTone(name);
+  const { color, containerColor } = tones[tone ?? selectTone(name)];
 
   return (
     <View

@@ -22,6 +22,7 @@ export function Button({
   isCompact = false,
   isLoading = false,
   isDisabled = false,
+  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }) {
@@ -46,6 +47,7 @@ export function Button({
         variant={isCompact ? 'secondaryBold' : 'bodyBold'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

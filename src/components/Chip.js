@@ -5,6 +5,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const CHECK_SIZE = 16;
+const CHECK_GAP = 2;
+
 /** `role` is `checkbox` (shows a check when selected), `radio` or `button`. */
 export function Chip({
   label,
@@ -16,17 +19,25 @@ export function Chip({
   ...touchableProps
 }) {
   const color = isSelected ? colors.primaryText : colors.text;
-  const leadingIcon = role === 'checkbox' && isSelected ? 'check' : icon;
+  const isCheckbox = role === 'checkbox';
+  const hasCheck = isCheckbox && isSelected;
 
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
-      style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
+      style={[
+        styles.chip,
+        isCheckbox && styles.checkbox,
+        hasCheck && styles.checked,
+        isSelected && styles.selected,
+        isDisabled && styles.disabled,
+      ]}
       {...touchableProps}
     >
-      {leadingIcon && <Icon name={leadingIcon} size={18} color={color} />}
+      {hasCheck && <Icon name="check" size={CHECK_SIZE} color={color} />}
+      {icon && <Icon name={icon} size={18} color={color} />}
       <AppText variant="secondaryBold" color={color} style={styles.label}>
         {label}
       </AppText>
@@ -51,6 +62,9 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TOUCH_TARGET_SIZE / 2,
     backgroundColor: colors.surface,
   },
+  // The padding reserves the check's width, so a selection never reflows the row.
+  checkbox: { paddingHorizontal: spacing.sm + (CHECK_SIZE + CHECK_GAP) / 2 },
+  checked: { gap: CHECK_GAP, paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },

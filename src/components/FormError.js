@@ -5,14 +5,16 @@ import { ErrorBanner } from './ErrorBanner';
 
 /**
  * Sits above a pinned submit button. Shows the form's `root` error, or else points to invalid
- * fields, which may be scrolled out of view.
+ * fields, which may be scrolled out of view. `describeErrors()` can return a text that names them.
  */
-export function FormError({ control }) {
+export function FormError({ control, describeErrors }) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
 
   if (Object.keys(errors).length === 0) {
     return null;
   }
-  return <ErrorBanner message={errors.root?.message ?? t('common.checkFields')} />;
+  return (
+    <ErrorBanner message={errors.root?.message ?? describeErrors?.() ?? t('common.checkFields')} />
+  );
 }

@@ -9,7 +9,14 @@ export function Logo({ size }) {
       <Svg width={size} height={size} viewBox="0 0 120 120">
         <Circle cx={50} cy={70.5} r={46.5} fill={colors.text} opacity={0.03} />
         <Circle cx={50} cy={69.5} r={45} fill={colors.text} opacity={0.05} />
-        <Circle cx={50} cy={68} r={44} fill={colors.surface} />
+        <Circle
+          cx={50}
+          cy={68}
+          r={44}
+          fill={colors.surface}
+          stroke={colors.divider}
+          strokeWidth={1.5}
+        />
         <Circle
           cx={50}
           cy={68}

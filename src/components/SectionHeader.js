@@ -9,10 +9,12 @@ import { IconCircle } from './IconCircle';
 export function SectionHeader({ title, icon, tone, trailing, actionLabel, onActionPress }) {
   return (
     <View style={styles.header}>
-      {icon && <IconCircle icon={icon} tone={tone} size={28} />}
-      <AppText role="heading" variant="cardTitle" style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.heading}>
+        {icon && <IconCircle icon={icon} tone={tone} size={28} />}
+        <AppText role="heading" variant="cardTitle" style={styles.title}>
+          {title}
+        </AppText>
+      </View>
       {trailing}
       {actionLabel && (
         <Button
@@ -28,7 +30,15 @@ export function SectionHeader({ title, icon, tone, trailing, actionLabel, onActi
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // A trailing element wider than the rest of the row, as at large text sizes, wraps below.
+  heading: {
+    flexBasis: '55%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   title: { flex: 1 },
   action: { marginVertical: -spacing.sm, marginRight: -spacing.md },
 });

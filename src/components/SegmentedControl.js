@@ -21,6 +21,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             <View style={[styles.indicator, isSelected && styles.selected]}>
               <AppText
                 variant="secondaryBold"
+                maxFontSizeMultiplier={1.4}
                 color={isSelected ? colors.textInverse : colors.text}
               >
                 {option.label}

@@ -46,11 +46,14 @@ export function SummaryTilesSkeleton() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
+  // A tile with a longer label takes a larger share of the row.
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
+    minWidth: '29%',
     minHeight: TILE_HEIGHT,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 10,
     borderRadius: radii.field,
   },

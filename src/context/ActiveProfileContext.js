@@ -17,6 +17,7 @@ export function ActiveProfileProvider({ children }) {
     return {
       profile: profiles.find(({ id }) => id === selectedProfileId) ?? profiles[0] ?? null,
       profiles,
+      hasSiblings: profiles.length > 1,
       archivedProfiles: listProfilesByStatus(me, 'archived'),
       selectProfile(profileId) {
         // After a failed disk write, the selection still holds until the next launch.
@@ -29,9 +30,14 @@ export function ActiveProfileProvider({ children }) {
 }
 
 /**
- * Returns `{ profile, profiles, archivedProfiles, selectProfile }`. `profile` is the one that the
- * family's screens show, or null when the account has no active profile.
+ * Returns `{ profile, profiles, hasSiblings, archivedProfiles, selectProfile }`. `profile` is the
+ * one that the family's screens show, or null when the account has no active profile.
  */
 export function useActiveProfile() {
   return useContext(ActiveProfileContext);
+}
+
+/** Selects between wordings: 'self' only when the user reads about their own profile. */
+export function useSubjectType() {
+  return useActiveProfile().profile?.subjectType ?? 'dependent';
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { RejectedPhotosSheet } from '../components/photos/RejectedPhotosSheet';
+import { useTodayPrefetch } from '../hooks/entries/useToday';
 import { useMessageThreads } from '../hooks/messages/useMessageThreads';
 import { useFamilyNotifications } from '../hooks/notifications/useFamilyNotifications';
 import { usePhotoRecovery } from '../hooks/photos/usePhotoRecovery';
@@ -20,6 +21,7 @@ export function FamilyTabs() {
   const { totalUnreadCount } = useMessageThreads();
   useFamilyNotifications();
   usePhotoRecovery();
+  useTodayPrefetch();
 
   return (
     <>

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useResources } from '../../hooks/explore/useResources';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
+import { ChipRadioGroup } from '../ChipRadioGroup';
 import { EmptyState } from '../EmptyState';
 import { QueryFallback } from '../QueryFallback';
 import { ScreenScrollView } from '../ScreenScrollView';
 import { SkeletonCard } from '../Skeleton';
-import { WrapRow } from '../WrapRow';
 import { ResourceRows } from './ResourceRows';
 
 /** A Screen's body that lists the articles. `children` render above them. */
@@ -48,7 +48,7 @@ function FilterableResources({ resources }) {
 
   return (
     <>
-      <WrapRow role="radiogroup" aria-label={t('explore.resources.topic')}>
+      <ChipRadioGroup label={t('explore.resources.topic')}>
         {[null, ...topics].map((topic) => (
           <Chip
             key={String(topic)}
@@ -58,7 +58,7 @@ function FilterableResources({ resources }) {
             onPress={() => setSelectedTopic(topic)}
           />
         ))}
-      </WrapRow>
+      </ChipRadioGroup>
       <Card>
         <ResourceRows
           resources={resources.filter(({ topic }) => !activeTopic || topic === activeTopic)}

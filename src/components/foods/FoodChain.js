@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
+import { useSubjectType } from '../../context/ActiveProfileContext';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -11,21 +12,25 @@ import { FoodIcon } from './FoodIcon';
 const ICON_SIZE = 44;
 const ARROW_SIZE = 16;
 
-function describeFood({ name, category, level = null }) {
+function describeFood({ name, category, level = null }, subjectType) {
   if (category === 'safe') {
     return joinDetails(name, t('foods.safeFood'));
   }
-  return joinDetails(name, level === null ? t('foods.notOffered') : t(`levels.full.${level}`));
+  return joinDetails(
+    name,
+    level === null ? t(`foods.offers.${subjectType}.none`) : t(`levels.full.${level}`),
+  );
 }
 
 function ChainFood({ food, hasArrow, isCurrent, onPress }) {
+  const subjectType = useSubjectType();
   const Container = onPress ? Touchable : View;
 
   return (
     <Container
       accessible
       role={onPress ? 'button' : 'img'}
-      aria-label={describeFood(food)}
+      aria-label={describeFood(food, subjectType)}
       style={styles.food}
       onPress={onPress}
     >

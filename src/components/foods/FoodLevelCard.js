@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
+import { useSubjectType } from '../../context/ActiveProfileContext';
 import { useSession } from '../../context/SessionContext';
 import { formatShortMonthDay } from '../../utils/dateLabels';
 import { describeDailyLevels, describeFoodTarget } from '../../utils/progress/labels';
@@ -13,11 +14,12 @@ import { Tag } from '../Tag';
 
 function BestLevelText({ food }) {
   const { t } = useTranslation();
+  const subjectType = useSubjectType();
 
   if (food.offerCount === 0) {
     return (
       <>
-        <AppText variant="heading">{t('foods.notOffered')}</AppText>
+        <AppText variant="heading">{t(`foods.offers.${subjectType}.none`)}</AppText>
         <AppText variant="secondary">{t('foods.detail.notOfferedMessage')}</AppText>
       </>
     );
@@ -28,7 +30,9 @@ function BestLevelText({ food }) {
       <AppText variant="title" maxFontSizeMultiplier={1.4}>
         {t(`levels.full.${food.bestLevel}`)}
       </AppText>
-      <AppText variant="secondary">{t('foods.offerCount', { count: food.offerCount })}</AppText>
+      <AppText variant="secondary">
+        {t(`foods.offers.${subjectType}.count`, { count: food.offerCount })}
+      </AppText>
     </>
   );
 }

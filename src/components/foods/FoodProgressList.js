@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { STEP_KIND_STYLES } from '../../constants/steps';
 import { spacing } from '../../constants/theme';
+import { useSubjectType } from '../../context/ActiveProfileContext';
 import { useFoodProgressList } from '../../hooks/progress/useFoodProgress';
 import { listFoodRows } from '../../utils/progress/foodGroups';
 import { describeFoodProgress, describeFoodTarget } from '../../utils/progress/labels';
@@ -26,6 +27,7 @@ const GROUP_STYLES = {
 /** A screen body that lists every food of a profile. `hasTargetTags` is for the care team. */
 export function FoodProgressList({ profileId, hasTargetTags = false }) {
   const { t } = useTranslation();
+  const subjectType = useSubjectType();
   const query = useFoodProgressList(profileId);
   const [searchText, setSearchText] = useState('');
   const foods = query.data ?? [];
@@ -40,7 +42,7 @@ export function FoodProgressList({ profileId, hasTargetTags = false }) {
           profileId={profileId}
           food={food}
           level={food.bestLevel}
-          subtitle={describeFoodProgress(food)}
+          subtitle={describeFoodProgress(food, subjectType)}
           footnote={targetLabel && <Tag icon="flag" label={targetLabel} style={styles.target} />}
         />
       </CardSegment>

@@ -5,8 +5,10 @@ import { useSession } from '../../context/SessionContext';
 import { listEntryDates, shiftDate } from '../../utils/calendarDates';
 import { formatDayHeading, formatRelativeDate } from '../../utils/dateLabels';
 import { findStepOfSeries } from '../../utils/entries/planSteps';
+import { hasEntries } from '../../utils/progress/history';
 import { Card } from '../Card';
 import { DiaryEntryRow } from '../diary/DiaryEntryRow';
+import { ListRow } from '../ListRow';
 import { SectionHeader } from '../SectionHeader';
 import { DayEntryList } from './DayEntryList';
 
@@ -19,6 +21,12 @@ export function FamilyDayCard({ day, plan, currentDate }) {
   const isToday = date === currentDate;
   const isYesterday = date === shiftDate(currentDate, -1);
   const isInEntryWindow = listEntryDates(currentDate).includes(date);
+  const title =
+    isToday || isYesterday ? formatRelativeDate(date, currentDate) : formatDayHeading(date);
+
+  function openDay() {
+    navigation.navigate('EarlierDay', { date });
+  }
 
   function getPracticePressHandler(completion) {
     const step = plan && findStepOfSeries(plan, completion.seriesId);
@@ -28,20 +36,27 @@ export function FamilyDayCard({ day, plan, currentDate }) {
     return () => navigation.navigate('Practice', { date, step, completion });
   }
 
+  if (!hasEntries(day)) {
+    return (
+      <Card>
+        <ListRow icon="add" title={title} subtitle={t('history.addToEmptyDay')} onPress={openDay} />
+      </Card>
+    );
+  }
+
   return (
     <Card>
       <SectionHeader
-        title={
-          isToday || isYesterday ? formatRelativeDate(date, currentDate) : formatDayHeading(date)
-        }
+        title={title}
         actionLabel={isInEntryWindow && !isToday && t('history.add')}
-        onActionPress={() => navigation.navigate('EarlierDay', { date })}
+        onActionPress={openDay}
       />
       <DayEntryList day={day} getPracticePressHandler={getPracticePressHandler}>
         {day.diaryEntries.map((entry) => (
           <DiaryEntryRow
             key={entry.id}
             entry={entry}
+            subtitle={t('diary.title')}
             onPress={isToday ? () => navigation.navigate('Diary', { date }) : undefined}
           />
         ))}

@@ -53,7 +53,7 @@ export function FoodChips({ control, selectedFoods, mealFoods }) {
           <Chip
             role="button"
             icon="add"
-            label={t('meals.otherFood')}
+            label={allFoods.length === 0 ? t('meals.firstFood') : t('meals.otherFood')}
             onPress={() => setIsTyping(true)}
           />
         )}

@@ -1,6 +1,7 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useSubjectType } from '../../context/ActiveProfileContext';
 import { Card } from '../Card';
 import { DividedList } from '../DividedList';
 import { FieldError } from '../FieldError';
@@ -12,13 +13,14 @@ import { FoodChips } from './FoodChips';
 /** Selects a meal's foods and a level for each. `mealFoods` is the result of `useMealFoods`. */
 export function MealFoodsCard({ control, mealFoods }) {
   const { t } = useTranslation();
+  const subjectType = useSubjectType();
   const [foods, mealType] = useWatch({ control, name: ['foods', 'mealType'] });
   const foodErrors = useFormState({ control, name: 'foods' }).errors.foods;
   const lastMeal = mealFoods.lastMeals.find((meal) => meal.mealType === mealType);
 
   return (
     <Card>
-      <SectionHeader title={t('meals.foodsQuestion')} />
+      <SectionHeader title={t(`meals.foodsQuestion.${subjectType}`)} />
       <FieldError message={foodErrors?.message ?? foodErrors?.root?.message} />
       <DividedList>
         <FoodChips control={control} selectedFoods={foods} mealFoods={mealFoods} />

@@ -28,10 +28,10 @@ export function MealLogRow({ mealLog }) {
         t(`scores.calmness.${mealLog.calmness}`),
         !isAuthor && t('meals.loggedBy', { name: getAuthorLabel(mealLog) }),
       )}
+      footnote={<SyncStatusTag syncStatus={mealLog.syncStatus} />}
       trailing={
         <>
-          <SyncStatusTag syncStatus={mealLog.syncStatus} />
-          {Boolean(mealLog.photoId) && !mealLog.syncStatus && (
+          {Boolean(mealLog.photoId) && (
             <PhotoImage photoId={mealLog.photoId} style={styles.thumbnail} />
           )}
           <Chevron />

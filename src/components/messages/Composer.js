@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MAX_MESSAGE_LENGTH } from '../../constants/limits';
@@ -23,10 +23,14 @@ import { IconButton } from '../IconButton';
 import { PhotoPermissionNote } from '../photos/PhotoPermissionNote';
 import { PhotoPreview } from '../photos/PhotoPreview';
 
+/** The window width, at a font scale of 1, from which `label` fits the field on one line. */
+const MIN_LABEL_WINDOW_WIDTH = 360;
+
 const bodySchema = createTextSchema(MAX_MESSAGE_LENGTH);
 
 export function Composer({ profileId, label, onSend }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { draft, setBody, setPhotoId, sendDraft } = useMessageDraft(profileId);
   const picker = usePhotoPicker({ getPhotoRequest: () => ({ profileId }), onPick: setPhotoId });
@@ -74,7 +78,9 @@ export function Composer({ profileId, label, onSend }) {
           <TextInput
             multiline
             aria-label={label}
-            placeholder={label}
+            placeholder={
+              width / fontScale < MIN_LABEL_WINDOW_WIDTH ? t('messages.composer.short') : label
+            }
             placeholderTextColor={colors.textMuted}
             maxFontSizeMultiplier={1.6}
             value={draft.body}

@@ -35,6 +35,7 @@ export function NotificationPrompt() {
         icon="notifications"
         variant="secondaryBold"
         color={colors.text}
+        maxFontSizeMultiplier={1.4}
         style={styles.text}
       >
         {t('notifications.prompt.message')}
@@ -43,6 +44,7 @@ export function NotificationPrompt() {
         isCompact
         variant="text"
         label={t('notifications.prompt.accept')}
+        maxFontSizeMultiplier={1.4}
         onPress={acceptPrompt}
       />
       <IconButton

@@ -27,7 +27,7 @@ export function OutboxItemCard({ item }) {
           profile?.displayName,
           formatMonthDay(record.date ?? record.recordedAt),
         )}
-        trailing={<SyncStatusTag syncStatus={item.status} />}
+        footnote={<SyncStatusTag syncStatus={item.status} />}
       />
       {text !== '' && <AppText selectable>{text}</AppText>}
       {item.status === 'rejected' && (

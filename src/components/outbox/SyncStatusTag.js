@@ -1,14 +1,36 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { Tag } from '../Tag';
 
-/** Marks a row that is still in the outbox. A synced row has no `syncStatus` and no tag. */
+const PENDING_DELAY_MS = 2000;
+
+/** Online, a write is normally acknowledged within the delay, so the tag never shifts the rows. */
+function PendingTag() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [isDelayElapsed, setIsDelayElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDelayElapsed(true), PENDING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (isOnline && !isDelayElapsed) {
+    return null;
+  }
+  return <Tag icon="cloud-off" label={t('outbox.pending')} tone="warning" style={styles.tag} />;
+}
+
+/** A ListRow's footnote while its record is in the outbox. A synced one has no `syncStatus`. */
 export function SyncStatusTag({ syncStatus }) {
   const { t } = useTranslation();
 
   if (syncStatus === 'pending') {
-    return <Tag icon="cloud-off" tone="warning" label={t('outbox.pending')} style={styles.tag} />;
+    return <PendingTag />;
   }
   if (syncStatus === 'rejected') {
     return (
@@ -19,5 +41,5 @@ export function SyncStatusTag({ syncStatus }) {
 }
 
 const styles = StyleSheet.create({
-  tag: { alignSelf: 'center' },
+  tag: { marginTop: spacing.xs },
 });

@@ -25,7 +25,9 @@ export function PatientActions({ profile }) {
       ) : (
         <Button
           icon="edit"
-          label={t('patient.editPlan')}
+          label={
+            profile.activePlanVersion === null ? t('patient.writePlan') : t('patient.editPlan')
+          }
           onPress={() => navigation.navigate('Plan', { profileId })}
         />
       )}

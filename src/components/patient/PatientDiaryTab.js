@@ -4,6 +4,7 @@ import { useDiaryEntries } from '../../hooks/entries/useDiary';
 import { formatDayHeading } from '../../utils/dateLabels';
 import { getAuthorLabel } from '../../utils/entries/authorLabels';
 import { groupEntriesByDate } from '../../utils/entries/diary';
+import { joinDetails } from '../../utils/text';
 import { Card } from '../Card';
 import { DiaryEntryRow } from '../diary/DiaryEntryRow';
 import { DividedList } from '../DividedList';
@@ -12,6 +13,8 @@ import { ScreenList } from '../ScreenList';
 import { SectionHeader } from '../SectionHeader';
 
 function DiaryDayCard({ day, members }) {
+  const { t } = useTranslation();
+
   return (
     <Card>
       <SectionHeader title={formatDayHeading(day.date)} />
@@ -20,7 +23,10 @@ function DiaryDayCard({ day, members }) {
           <DiaryEntryRow
             key={entry.id}
             entry={entry}
-            authorLabel={getAuthorLabel(entry, members)}
+            subtitle={joinDetails(
+              t(`diary.score.${entry.kind}`, { score: entry.score }),
+              getAuthorLabel(entry, members),
+            )}
           />
         ))}
       </DividedList>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { useSession } from '../../context/SessionContext';
-import { Avatar } from '../Avatar';
+import { Avatar, getProfileTone } from '../Avatar';
 import { Banner } from '../Banner';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -25,12 +25,13 @@ export function FamilyProfileCards() {
     <>
       <IdentityCard
         name={profile.displayName}
+        tone={getProfileTone(profile.id, profiles)}
         details={[t(`settings.profile.relationship.${profile.subjectType}`)]}
       >
         {otherProfiles.map(({ id, displayName }) => (
           <ListRow
             key={id}
-            leading={<Avatar name={displayName} />}
+            leading={<Avatar name={displayName} tone={getProfileTone(id, profiles)} />}
             title={t('settings.profile.switchTo', { name: displayName })}
             trailing={<Icon name="swap-horiz" color={colors.outline} />}
             onPress={() => selectProfile(id)}

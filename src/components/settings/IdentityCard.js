@@ -6,11 +6,11 @@ import { Avatar } from '../Avatar';
 import { SettingsCard } from './SettingsCard';
 
 /** A large avatar and name, with one line per non-empty `details` item. `children` are rows. */
-export function IdentityCard({ name, title = name, details, children }) {
+export function IdentityCard({ name, title = name, tone, details, children }) {
   return (
     <SettingsCard>
       <View style={styles.identity}>
-        <Avatar name={name} size={64} />
+        <Avatar name={name} tone={tone} size={64} />
         <View style={styles.text}>
           <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
             {title}

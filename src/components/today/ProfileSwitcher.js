@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET_SIZE, colors } from '../../constants/theme';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
-import { Avatar } from '../Avatar';
+import { Avatar, getProfileTone } from '../Avatar';
 import { Icon } from '../Icon';
 import { OptionSheet } from '../OptionSheet';
 import { Touchable } from '../Touchable';
@@ -14,7 +14,13 @@ export function ProfileSwitcher() {
   const { t } = useTranslation();
   const { profile, profiles, selectProfile } = useActiveProfile();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const avatar = <Avatar name={profile.displayName} size={MIN_TOUCH_TARGET_SIZE} />;
+  const avatar = (
+    <Avatar
+      name={profile.displayName}
+      tone={getProfileTone(profile.id, profiles)}
+      size={MIN_TOUCH_TARGET_SIZE}
+    />
+  );
 
   if (profiles.length === 1) {
     return avatar;
@@ -36,7 +42,7 @@ export function ProfileSwitcher() {
           value: id,
           label: displayName,
           description: clinic.name,
-          leading: <Avatar name={displayName} />,
+          leading: <Avatar name={displayName} tone={getProfileTone(id, profiles)} />,
         }))}
         value={profile.id}
         onChange={selectProfile}

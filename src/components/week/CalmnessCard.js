@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatAverage } from '../../utils/progress/summaryTiles';
 import { getCalmnessTrend } from '../../utils/progress/week';
@@ -9,9 +9,6 @@ import { SectionHeader } from '../SectionHeader';
 import { Tag } from '../Tag';
 import { ScoreChart } from './ScoreChart';
 
-/** The window width, at a font scale of 1, from which the tag fits beside the title. */
-const MIN_INLINE_TAG_WINDOW_WIDTH = 360;
-
 function PreviousAverageTag({ calmness }) {
   const { t } = useTranslation();
   const average = formatAverage(calmness.previousAverage);
@@ -20,17 +17,16 @@ function PreviousAverageTag({ calmness }) {
     return null;
   }
   if (getCalmnessTrend(calmness) === 'increase') {
-    return <Tag tone="success" label={t('week.calmness.increase', { average })} />;
+    return (
+      <Tag tone="success" label={t('week.calmness.increase', { average })} style={styles.tag} />
+    );
   }
-  return <Tag tone="neutral" label={t('week.calmness.previous', { average })} />;
+  return <Tag tone="neutral" label={t('week.calmness.previous', { average })} style={styles.tag} />;
 }
 
 /** The daily calmness of `week` beside the previous week's average. `children` follow the chart. */
 export function CalmnessCard({ week, title, children }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isTagInline = width / fontScale >= MIN_INLINE_TAG_WINDOW_WIDTH;
-  const tag = <PreviousAverageTag calmness={week.calmness} />;
 
   return (
     <Card>
@@ -38,9 +34,9 @@ export function CalmnessCard({ week, title, children }) {
         icon="spa"
         tone="secondary"
         title={title}
-        trailing={isTagInline && <View>{tag}</View>}
+        trailing={<PreviousAverageTag calmness={week.calmness} />}
       />
-      {!isTagInline && tag}
+
       {week.calmness.average === null ? (
         <AppText variant="secondary">{t('week.calmness.empty')}</AppText>
       ) : (
@@ -55,3 +51,7 @@ export function CalmnessCard({ week, title, children }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  tag: { alignSelf: 'center' },
+});

@@ -5,6 +5,7 @@ import { MAX_TAGS_PER_ENTRY, MAX_NOTE_LENGTH } from '../../constants/limits';
 import { canSaveToTarget, getEntryVersion, resolveSaveTarget } from '../../utils/entries/diary';
 import { createTextSchema, translateIssue } from '../../utils/validation';
 import { useCurrentDate } from '../useCurrentDate';
+import { useIsOnline } from '../useIsOnline';
 import { useDiaryActions } from './useDiary';
 import { useEntryForm } from './useEntryForm';
 import { useToday } from './useToday';
@@ -51,6 +52,7 @@ export function useDiaryForm(date) {
     defaultValues: getFormValues(null),
   });
   const { isDirty } = form.formState;
+  const isOffline = !useIsOnline();
   const openedDay = useDiaryDay(profile.id, date);
   const currentDay = useDiaryDay(profile.id, useCurrentDate());
   const [unconfirmedTarget, setUnconfirmedTarget] = useState(null);
@@ -64,7 +66,7 @@ export function useDiaryForm(date) {
   useEffect(() => fillUnchangedForm(), [entryVersion]);
 
   async function saveValues({ editedVersion, ...values }, acceptedTarget) {
-    const saveTarget = resolveSaveTarget({ openedDay, currentDay, editedVersion });
+    const saveTarget = resolveSaveTarget({ openedDay, currentDay, editedVersion, isOffline });
     if (!canSaveToTarget(saveTarget, acceptedTarget)) {
       setUnconfirmedTarget(saveTarget);
       return;

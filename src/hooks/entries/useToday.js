@@ -1,11 +1,13 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { getToday } from '../../api/today';
+import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { useApiClient } from '../../context/SessionContext';
 import { findLatestTodayQuery, getTodayQueryKey } from '../../services/cache/queryKeys';
-import { deriveToday, mergeToday } from '../../utils/entries/todayData';
+import { buildEmptyToday, deriveToday, mergeToday } from '../../utils/entries/todayData';
 import { useLocalWrites } from '../outbox/useOutbox';
+import { useCurrentDate } from '../useCurrentDate';
 
 export function getTodayQueryOptions(client, profileId, date) {
   return {
@@ -17,6 +19,7 @@ export function getTodayQueryOptions(client, profileId, date) {
 /**
  * The query of GET /today, with this phone's writes merged into `data`. Until `date` has loaded,
  * also after an error, `data` is derived from the latest cached day and `isPlaceholderData` is true.
+ * `entries` has the day's `mealLogs` and `diaryEntry`; without `data`, only those of this phone.
  */
 export function useToday(profileId, date) {
   const client = useApiClient();
@@ -34,8 +37,24 @@ export function useToday(profileId, date) {
     return mergeToday(today, localWrites);
   }, [cachedToday, date, localWrites]);
 
+  const entries = data ?? mergeToday(buildEmptyToday(date), localWrites);
+
   if (data && !query.data) {
-    return { ...query, data, isPlaceholderData: true, isPending: false, isLoading: false };
+    return { ...query, data, entries, isPlaceholderData: true, isPending: false, isLoading: false };
   }
-  return { ...query, data };
+  return { ...query, data, entries };
+}
+
+/** Keeps the current day of every profile loaded, so a sibling's latest plan opens offline. */
+export function useTodayPrefetch() {
+  const client = useApiClient();
+  const { profiles } = useActiveProfile();
+  const date = useCurrentDate();
+
+  useQueries({
+    queries: profiles.map(({ id }) => ({
+      ...getTodayQueryOptions(client, id, date),
+      notifyOnChangeProps: [],
+    })),
+  });
 }

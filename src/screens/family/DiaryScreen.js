@@ -19,6 +19,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatFullDate } from '../../utils/dateLabels';
 import { getDiaryKind } from '../../utils/entries/diary';
+import { getProfileLabel } from '../../utils/entries/labels';
 import { joinDetails } from '../../utils/text';
 
 /** Writes or edits the user's own diary entry of `route.params.date`. */
@@ -37,10 +38,7 @@ export function DiaryScreen({ route }) {
       header={
         <ScreenHeader
           title={t('diary.title')}
-          subtitle={joinDetails(
-            t('common.forProfile', { name: profile.displayName }),
-            formatFullDate(date),
-          )}
+          subtitle={joinDetails(getProfileLabel(profile), formatFullDate(date))}
         />
       }
       actions={

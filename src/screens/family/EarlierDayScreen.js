@@ -13,6 +13,7 @@ import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { useToday } from '../../hooks/entries/useToday';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { shiftDate } from '../../utils/calendarDates';
+import { getProfileLabel } from '../../utils/entries/labels';
 
 /** Records steps and meals for one of the last seven days: `route.params.date`, or yesterday. */
 export function EarlierDayScreen({ navigation, route }) {
@@ -22,13 +23,14 @@ export function EarlierDayScreen({ navigation, route }) {
   const [date, setDate] = useState(() => route.params?.date ?? shiftDate(currentDate, -1));
   const dayQuery = useToday(profile.id, date);
   const day = dayQuery.data;
+  const { mealLogs } = dayQuery.entries;
 
   return (
     <Screen
       header={
         <ScreenHeader
           title={t('today.earlierDay.title')}
-          subtitle={t('common.forProfile', { name: profile.displayName })}
+          subtitle={getProfileLabel(profile)}
           trailing={<EntryDateChip value={date} onChange={setDate} />}
         />
       }
@@ -43,7 +45,9 @@ export function EarlierDayScreen({ navigation, route }) {
       <ScreenScrollView onRefresh={dayQuery.refetch}>
         {!day && <QueryFallback query={dayQuery} errorTitle={t('today.earlierDay.loadError')} />}
         {day?.plan && <DaySteps profileId={profile.id} day={day} />}
-        {day && <MealLogsCard title={t('today.earlierDay.meals')} mealLogs={day.mealLogs} />}
+        {(day || mealLogs.length > 0) && (
+          <MealLogsCard title={t('today.earlierDay.meals')} mealLogs={mealLogs} />
+        )}
       </ScreenScrollView>
     </Screen>
   );

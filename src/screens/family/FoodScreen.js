@@ -7,12 +7,17 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useActiveProfile, useSubjectType } from '../../context/ActiveProfileContext';
 import { useFoodProgress } from '../../hooks/progress/useFoodProgress';
+import { getProfileLabel } from '../../utils/entries/labels';
 import { describeFoodStatus } from '../../utils/progress/labels';
+import { joinDetails } from '../../utils/text';
 
 /** One food's progress, for a member or a clinician. */
 export function FoodScreen({ route }) {
   const { t } = useTranslation();
+  const { profile, hasSiblings } = useActiveProfile();
+  const subjectType = useSubjectType();
   const { profileId, foodId } = route.params;
   const query = useFoodProgress(profileId, foodId);
   const food = query.data;
@@ -22,7 +27,10 @@ export function FoodScreen({ route }) {
       header={
         <ScreenHeader
           title={food?.name ?? t('foods.detail.title')}
-          subtitle={food && describeFoodStatus(food)}
+          subtitle={joinDetails(
+            hasSiblings && getProfileLabel(profile),
+            food && describeFoodStatus(food, subjectType),
+          )}
         />
       }
     >

@@ -7,11 +7,13 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList';
+import { ENTRY_WINDOW_DAYS } from '../../constants/limits';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { useToday } from '../../hooks/entries/useToday';
 import { useHistory } from '../../hooks/progress/useHistory';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { hasEntries } from '../../utils/progress/history';
+import { getProfileLabel } from '../../utils/entries/labels';
+import { listFamilyDays } from '../../utils/progress/history';
 
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ export function HistoryScreen({ navigation }) {
       header={
         <ScreenHeader
           title={t('history.title')}
-          subtitle={t('common.forProfile', { name: profile.displayName })}
+          subtitle={getProfileLabel(profile)}
           trailing={
             <IconButton
               icon="edit-calendar"
@@ -38,8 +40,8 @@ export function HistoryScreen({ navigation }) {
     >
       <ScreenList
         query={query}
-        data={days.filter(hasEntries)}
-        initialNumToRender={3}
+        data={listFamilyDays(days, { activatedDate: profile.activatedDate, currentDate })}
+        initialNumToRender={ENTRY_WINDOW_DAYS}
         keyExtractor={(day) => day.date}
         renderItem={({ item: day }) => (
           <FamilyDayCard day={day} plan={plan} currentDate={currentDate} />

@@ -11,12 +11,19 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SCORE_ICONS } from '../../constants/scores';
+import { useActiveProfile, useSubjectType } from '../../context/ActiveProfileContext';
+import { useSession } from '../../context/SessionContext';
 import { formatFullDate } from '../../utils/dateLabels';
 import { getAuthorLabel } from '../../utils/entries/authorLabels';
+import { getProfileLabel } from '../../utils/entries/labels';
+import { joinDetails } from '../../utils/text';
 
 /** Shows `route.params.mealLog` to another caregiver or to a clinician. */
 export function MealDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { user } = useSession();
+  const { profile, hasSiblings } = useActiveProfile();
+  const subjectType = useSubjectType();
   const { mealLog } = route.params;
 
   return (
@@ -24,7 +31,10 @@ export function MealDetailScreen({ navigation, route }) {
       header={
         <ScreenHeader
           title={t(`meals.types.${mealLog.mealType}`)}
-          subtitle={formatFullDate(mealLog.date)}
+          subtitle={joinDetails(
+            hasSiblings && getProfileLabel(profile),
+            formatFullDate(mealLog.date),
+          )}
         />
       }
     >
@@ -34,11 +44,14 @@ export function MealDetailScreen({ navigation, route }) {
             icon={SCORE_ICONS.calmness[mealLog.calmness]}
             tone="secondary"
             title={t(`scores.calmness.${mealLog.calmness}`)}
-            subtitle={t('today.recordedBy', { name: getAuthorLabel(mealLog) })}
+            subtitle={
+              mealLog.createdBy !== user.id &&
+              t('today.recordedBy', { name: getAuthorLabel(mealLog) })
+            }
           />
         </Card>
         <Card>
-          <SectionHeader icon="restaurant" title={t('meals.detail.foods')} />
+          <SectionHeader icon="restaurant" title={t(`meals.detail.foods.${subjectType}`)} />
           <DividedList>
             {mealLog.foods.map(({ foodId, name, level }) => (
               <ListRow

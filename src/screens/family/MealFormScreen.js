@@ -22,6 +22,7 @@ import { useEntryForm } from '../../hooks/entries/useEntryForm';
 import { useMealFoods } from '../../hooks/entries/useMealFoods';
 import { useMealLogActions } from '../../hooks/entries/useMealLogs';
 import { useIsPickingPhoto } from '../../hooks/photos/usePhotoPicker';
+import { describeMissingMealFields, getProfileLabel } from '../../utils/entries/labels';
 import { getMealFormValues, mealSchema } from '../../utils/entries/mealSchema';
 
 /**
@@ -33,7 +34,7 @@ export function MealFormScreen({ route }) {
   const { mealLog, restoredValues } = route.params;
   const { saveMealLog, deleteMealLog } = useMealLogActions();
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
-  const { form, profile, commitEntry } = useEntryForm({
+  const { form, profile, commitEntry, commitDeletion } = useEntryForm({
     schema: mealSchema,
     defaultValues: getMealFormValues(route.params),
   });
@@ -60,7 +61,7 @@ export function MealFormScreen({ route }) {
   function handleDelete() {
     setIsDeleteDialogVisible(false);
     reset();
-    commitEntry(() => deleteMealLog(mealLog), t('meals.deleted'));
+    commitDeletion(() => deleteMealLog(mealLog), t('meals.deleted'));
   }
 
   return (
@@ -69,7 +70,7 @@ export function MealFormScreen({ route }) {
         <ScreenHeader
           variant="close"
           title={mealLog ? t('meals.editTitle') : t('today.logMeal')}
-          subtitle={t('common.forProfile', { name: profile.displayName })}
+          subtitle={getProfileLabel(profile)}
           trailing={
             <Controller
               control={control}
@@ -83,7 +84,10 @@ export function MealFormScreen({ route }) {
       }
       actions={
         <>
-          <FormError control={control} />
+          <FormError
+            control={control}
+            describeErrors={() => describeMissingMealFields(form.getValues())}
+          />
           <SubmitButton
             control={control}
             label={mealLog ? t('common.saveChanges') : t('common.save')}

@@ -5,13 +5,13 @@ import { ThreadReaders } from '../../components/messages/ThreadReaders';
 import { ThreadSwitcher } from '../../components/messages/ThreadSwitcher';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
+import { getProfileLabel } from '../../utils/entries/labels';
 import { getReplyHoursLabel } from '../../utils/messages/labels';
 import { joinDetails } from '../../utils/text';
 
 export function MessagesScreen() {
   const { t } = useTranslation();
-  const { profile, profiles } = useActiveProfile();
-  const hasSiblings = profiles.length > 1;
+  const { profile, hasSiblings } = useActiveProfile();
   const hasProfileLabel = hasSiblings || profile.subjectType === 'dependent';
 
   return (
@@ -23,7 +23,7 @@ export function MessagesScreen() {
           variant="root"
           title={t('messages.title')}
           subtitle={joinDetails(
-            hasProfileLabel && t('common.forProfile', { name: profile.displayName }),
+            hasProfileLabel && getProfileLabel(profile),
             getReplyHoursLabel(profile.clinic),
           )}
           trailing={<ThreadReaders profile={profile} />}

@@ -43,7 +43,7 @@ export function PracticeScreen({ route }) {
   const { date, step, completion } = route.params;
   const currentDate = useCurrentDate();
   const { saveCompletion, deleteCompletion } = useCompletionActions();
-  const { form, profile, commitEntry } = useEntryForm({
+  const { form, profile, commitEntry, commitDeletion } = useEntryForm({
     schema: practiceSchema,
     defaultValues: {
       state: 'done',
@@ -69,7 +69,7 @@ export function PracticeScreen({ route }) {
 
   function undoCompletion() {
     form.reset();
-    commitEntry(() => deleteCompletion(completion), t('practice.undone'));
+    commitDeletion(() => deleteCompletion(completion), t('practice.undone'));
   }
 
   return (

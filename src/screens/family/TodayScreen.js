@@ -20,6 +20,7 @@ export function TodayScreen({ navigation }) {
   const date = useCurrentDate();
   const todayQuery = useToday(profile.id, date);
   const day = todayQuery.data;
+  const { mealLogs, diaryEntry } = todayQuery.entries;
 
   function openDiary() {
     navigation.navigate('Diary', { date });
@@ -52,18 +53,18 @@ export function TodayScreen({ navigation }) {
             />
           </EmptyState>
         )}
+        {(day || mealLogs.length > 0) && (
+          <MealLogsCard title={t('today.loggedToday')} mealLogs={mealLogs} />
+        )}
+        {diaryEntry && <DiaryCard entry={diaryEntry} onPress={openDiary} />}
         {day && (
-          <>
-            <MealLogsCard title={t('today.loggedToday')} mealLogs={day.mealLogs} />
-            {day.diaryEntry && <DiaryCard entry={day.diaryEntry} onPress={openDiary} />}
-            <Button
-              isCompact
-              variant="text"
-              icon="history"
-              label={t('today.earlierDay.action')}
-              onPress={() => navigation.navigate('EarlierDay')}
-            />
-          </>
+          <Button
+            isCompact
+            variant="text"
+            icon="history"
+            label={t('today.earlierDay.action')}
+            onPress={() => navigation.navigate('EarlierDay')}
+          />
         )}
       </ScreenScrollView>
     </Screen>

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DividedList } from '../../components/DividedList';
 import { ListRow } from '../../components/ListRow';
+import { ProfileChips } from '../../components/ProfileChips';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -22,6 +23,7 @@ import { formatWeekRange } from '../../utils/dateLabels';
 
 function ProfileWeek({ navigation, profile }) {
   const { t } = useTranslation();
+  const { hasSiblings } = useActiveProfile();
   const currentDate = useCurrentDate();
   const selection = useWeek(profile, currentDate);
   const { query, startDate, endDate, isLatestWeek } = selection;
@@ -43,7 +45,9 @@ function ProfileWeek({ navigation, profile }) {
               )}
             </>
           }
-        />
+        >
+          {hasSiblings && <ProfileChips />}
+        </ScreenHeader>
       }
     >
       <ScreenScrollView onRefresh={query.refetch}>
@@ -58,7 +62,11 @@ function ProfileWeek({ navigation, profile }) {
         )}
         {query.data ? (
           <>
-            <LocalEntriesBanner profileId={profile.id} weekQuery={query} />
+            <LocalEntriesBanner
+              profileId={profile.id}
+              weekQuery={query}
+              endDate={isLatestWeek ? currentDate : endDate}
+            />
             <FamilyWeekSummary profileId={profile.id} week={query.data} />
           </>
         ) : (

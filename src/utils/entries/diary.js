@@ -44,15 +44,16 @@ export function getEntryVersion(entry) {
  *   which the form opened. `isLoaded` is false until the server's entry for it is known.
  * @param {object} options.currentDay The same for the device's current day.
  * @param {number | null} options.editedVersion The version of the entry that filled the form.
+ * @param {boolean} options.isOffline The form then shows a notice in place of `notLoaded`.
  */
-export function resolveSaveTarget({ openedDay, currentDay, editedVersion }) {
+export function resolveSaveTarget({ openedDay, currentDay, editedVersion, isOffline }) {
   // The server accepts a day's first entry at any time, but an edit only on that day.
   const isEditClosed = openedDay.entry !== null && openedDay.date !== currentDay.date;
   const { date, entry, isLoaded } = isEditClosed ? currentDay : openedDay;
   const warnings = [
     isEditClosed && 'dayEnded',
     entry && getEntryVersion(entry) !== editedVersion && 'unseenEntry',
-    !entry && !isLoaded && 'notLoaded',
+    !entry && !isLoaded && !isOffline && 'notLoaded',
   ].filter(Boolean);
   return { date, entry, warnings };
 }

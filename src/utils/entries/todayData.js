@@ -12,6 +12,10 @@ function listPracticeResultsBefore(today, date) {
   return [...resultsBySeriesId.values()];
 }
 
+export function buildEmptyToday(date) {
+  return { date, mealLogs: [], completions: [], diaryEntry: null, lastMeals: [] };
+}
+
 /** Builds the GET /today response for `date` from another day's: the same plan, no entries. */
 export function deriveToday(cachedToday, date) {
   return {

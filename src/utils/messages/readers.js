@@ -12,7 +12,7 @@ export function listThreadReaders({ clinicians, members }) {
   }));
 }
 
-/** "Only Dana Reyes, Sam and you can read these messages." */
+/** "Only you, Dana Reyes and Sam can read these messages." */
 export function getReadersSentence(profile, userId) {
   const names = listThreadReaders(profile)
     .filter(({ id }) => id !== userId)
@@ -20,5 +20,8 @@ export function getReadersSentence(profile, userId) {
   if (names.length === 0) {
     return t('messages.readers.onlyYou');
   }
-  return t('messages.readers.sentence', { names: names.join(', ') });
+  return t('messages.readers.sentence', {
+    names: [t('messages.readers.you'), ...names.slice(0, -1)].join(', '),
+    lastName: names.at(-1),
+  });
 }

@@ -34,7 +34,11 @@ export function getStepTitle(step) {
   return step.title || t('plan.steps.untitled');
 }
 
+/** Returns null for a safe food, which has no level to work toward. */
 export function formatTarget(food) {
+  if (food.category === 'safe') {
+    return null;
+  }
   return t('plan.foods.target', { level: t(`levels.inline.${food.targetLevel}`) });
 }
 

@@ -1,3 +1,4 @@
+import { listEntryDates } from '../calendarDates';
 import { mergeRecords } from '../outbox/mergeRecords';
 
 function buildEmptyDay(date) {
@@ -41,6 +42,24 @@ export function mergeHistory(pages, localWrites) {
 
 export function hasEntries({ mealLogs, completions, diaryEntries }) {
   return mealLogs.length + completions.length + diaryEntries.length > 0;
+}
+
+/**
+ * Returns the `days` that have entries and, if there are any, an empty day for each other date from
+ * `activatedDate` to yesterday that still accepts entries. The result is newest first.
+ */
+export function listFamilyDays(days, { activatedDate, currentDate }) {
+  const loggedDays = days.filter(hasEntries);
+  if (loggedDays.length === 0) {
+    return [];
+  }
+  const emptyDays = listEntryDates(currentDate)
+    .filter((date) => date >= activatedDate && date < currentDate)
+    .filter((date) => !loggedDays.some((day) => day.date === date))
+    .map(buildEmptyDay);
+  return [...loggedDays, ...emptyDays].sort(
+    (first, second) => Date.parse(second.date) - Date.parse(first.date),
+  );
 }
 
 /** Returns the day's scheduled practice for which no member has a completion. */

@@ -42,15 +42,18 @@ export function describeDailyLevels(dailyLevels) {
 }
 
 /** The best level of a food and its number of offers. */
-export function describeFoodProgress({ bestLevel, offerCount }) {
+export function describeFoodProgress({ bestLevel, offerCount }, subjectType) {
   if (offerCount === 0) {
-    return t('foods.notOffered');
+    return t(`foods.offers.${subjectType}.none`);
   }
-  return t('foods.progress', { level: t(`levels.full.${bestLevel}`), count: offerCount });
+  return t(`foods.offers.${subjectType}.progress`, {
+    level: t(`levels.full.${bestLevel}`),
+    count: offerCount,
+  });
 }
 
 /** The subtitle of a food's page. */
-export function describeFoodStatus({ category, firstOfferDate }) {
+export function describeFoodStatus({ category, firstOfferDate }, subjectType) {
   if (category === 'safe') {
     return t('foods.safeFood');
   }
@@ -60,7 +63,7 @@ export function describeFoodStatus({ category, firstOfferDate }) {
   const date = formatCalendarDate(firstOfferDate);
   return category
     ? t('foods.detail.exploringSince', { date })
-    : t('foods.detail.firstOffered', { date });
+    : t(`foods.offers.${subjectType}.first`, { date });
 }
 
 /** The target level in the wording of `role`, or null for a safe food and one outside the plan. */

@@ -88,6 +88,20 @@ it('shows why an entry was rejected', async () => {
   expect(await screen.findByText(/^Not sent\. The date is in the future/)).toBeOnTheScreen();
 });
 
+it('saves offline without a dialog although the day has not loaded', async () => {
+  const { server, user } = createFamilyFixture();
+  failRequests(server, 'GET /today', { status: 500, code: 'internal_error' });
+  const app = await renderApp({ server, user });
+  await pressButton('Diary');
+  await app.goOffline();
+  await screen.findByText(/^If you already wrote today on another phone/);
+
+  await pressControl('radio', 'Not stressful');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});
+
 describe('before the stored entry has loaded', () => {
   it('fills an unchanged form when the entry arrives', async () => {
     const { finishLoading } = await openDiaryBeforeLoad();

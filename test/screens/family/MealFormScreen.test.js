@@ -40,6 +40,37 @@ it('names the profile that it writes to', async () => {
   expect(await screen.findByText('For Maya')).toBeOnTheScreen();
 });
 
+it('addresses a self profile as "you"', async () => {
+  await renderApp(createFamilyFixture({ subjectType: 'self' }));
+
+  await pressButton('Log meal');
+
+  expect(await screen.findByText('For you')).toBeOnTheScreen();
+  expect(screen.getByText('Which foods were there?')).toBeOnTheScreen();
+});
+
+it('names the day of a meal that was saved to an earlier one', async () => {
+  await openNewMeal();
+  await fillValidMeal();
+  await pressButton('Date: Today. Change');
+  await pressControl('radio', 'Yesterday');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Saved · Yesterday')).toBeOnTheScreen();
+});
+
+it('lists the unanswered fields above the save button', async () => {
+  await openNewMeal();
+  await pressControl('checkbox', 'Pasta');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Still to choose: what happened with Pasta, how calm the meal was.'),
+  ).toBeOnTheScreen();
+});
+
 it('sends the entered meal', async () => {
   const { server } = await openNewMeal();
   await pressControl('radio', 'Dinner');
@@ -193,4 +224,17 @@ it('deletes a changed meal after one confirmation', async () => {
   await screen.findByText('Meals you log will show up here.');
 
   expect(listRequests(server, 'DELETE /meal-logs/{id}')).toHaveLength(1);
+});
+
+it('confirms an offline delete as a delete', async () => {
+  const { app } = await openToday({ mealType: 'lunch' });
+  await pressButton('Lunch');
+  await app.goOffline();
+
+  await pressButton('Delete this meal');
+  await pressButton('Delete');
+
+  expect(
+    await screen.findByText('Meal deleted. This will sync when you are back online.'),
+  ).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import {
   createMealLog,
   createPlan,
 } from '../../support/factories';
-import { pressButton, pressControl } from '../../support/interactions';
+import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { failRequests } from '../../support/serverFaults';
 import { createFamilyFixture } from '../../support/testServer';
@@ -138,6 +138,48 @@ it("switches to a sibling's profile", async () => {
   await pressControl('radio', 'Theo');
 
   expect(await screen.findByText('Today with Theo')).toBeOnTheScreen();
+});
+
+it('shows the steps of a sibling who is first selected offline', async () => {
+  const { server, user } = createFamilyFixture();
+  const sibling = createActiveProfile(server, { members: [user], displayName: 'Theo' });
+  createPlan(server, { profile: sibling, steps: [{ title: STEP_TITLE }] });
+  const app = await renderApp({ server, user });
+  await screen.findByText('Logged today');
+  await app.goOffline();
+
+  await pressButton('Switch profile');
+  await pressControl('radio', 'Theo');
+
+  expect(await screen.findByText(STEP_TITLE)).toBeOnTheScreen();
+});
+
+it("names the profile on another member's meal when there are siblings", async () => {
+  const { server, user, profile } = createFamilyFixture();
+  createActiveProfile(server, { members: [user], displayName: 'Theo' });
+  createMealLog(server, { profile, author: createFamilyUser(server) });
+  await renderApp({ server, user });
+
+  await pressButton('Lunch');
+
+  expect(await screen.findByText(/^For Maya · /)).toBeOnTheScreen();
+});
+
+it('lists a pending meal although no day has ever loaded', async () => {
+  const { server, user } = createFamilyFixture();
+  failRequests(server, 'GET /today', { status: 500, code: 'internal_error' });
+  const app = await renderApp({ server, user });
+  await pressButton('Log meal');
+  await app.goOffline();
+
+  await pressButton('Add a food');
+  await fillField('Another food', 'Peas');
+  await pressButton('Add');
+  await pressControl('radio', 'Touched');
+  await pressControl('radio', 'Calm');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Peas · touched')).toBeOnTheScreen();
 });
 
 it('loads the steps on a retry after an error', async () => {

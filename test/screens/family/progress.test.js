@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildEmptyWeek } from '../../../dev/inMemoryServer/routes/week';
 import { shiftDate } from '../../../src/utils/calendarDates';
 import { getDeviceDate } from '../../../src/utils/deviceTime';
 import {
+  createActiveProfile,
   createCompletion,
   createFamilyUser,
   createMealLog,
@@ -75,19 +77,42 @@ describe('Week', () => {
     expect(await screen.findByText(/^March 4 – 10/)).toBeOnTheScreen();
   });
 
-  it('says that a pending entry is not counted yet', async () => {
-    const { goOffline } = await openWeek(createFamilyFixture());
-    await screen.findByText('A quiet week');
-    await goOffline();
-    await pressControl('tab', 'Today');
-    await pressButton('Diary');
-    await pressControl('radio', 'Not stressful');
-    await pressButton('Save');
+  it("switches to a sibling's week", async () => {
+    const { server, user } = createFamilyFixture();
+    const sibling = createActiveProfile(server, { members: [user], displayName: 'Theo' });
+    createWeek(server, {
+      profile: sibling,
+      practice: { doneCount: 1, scheduledCount: 2, percent: 50 },
+    });
+    await openWeek({ server, user });
 
-    await pressControl('tab', 'Week');
+    await pressControl('radio', 'Theo');
 
-    expect(await screen.findByText("1 entry on this phone isn't counted yet.")).toBeOnTheScreen();
+    expect(await screen.findByText('50%')).toBeOnTheScreen();
+    expect(screen.getByText("Theo's week")).toBeOnTheScreen();
   });
+
+  it.each([0, 1])(
+    'says that a pending entry is not counted in a week cached %i days ago',
+    async (daysAgo) => {
+      const { server, user } = createFamilyFixture();
+      server.overrideRoute('GET /week', async (request, runDefaultHandler) => ({
+        ...(await runDefaultHandler()),
+        body: buildEmptyWeek(getEarlierDate(daysAgo)),
+      }));
+      const { goOffline } = await openWeek({ server, user });
+      await screen.findByText('A quiet week');
+      await goOffline();
+      await pressControl('tab', 'Today');
+      await pressButton('Diary');
+      await pressControl('radio', 'Not stressful');
+      await pressButton('Save');
+
+      await pressControl('tab', 'Week');
+
+      expect(await screen.findByText("1 entry on this phone isn't counted yet.")).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('History', () => {
@@ -134,6 +159,17 @@ describe('History', () => {
     await openHistoryWithPractice(options);
 
     expect(screen.queryByRole('button', { name: 'Build a tower' })).not.toBeOnTheScreen();
+  });
+
+  it('adds a step to a day without entries', async () => {
+    const server = await openHistoryWithPractice({ daysAgo: 3 });
+
+    await pressButton('Yesterday');
+    await pressControl('checkbox', 'Set the table');
+
+    await waitFor(() =>
+      expect(server.db.completions[1]).toMatchObject({ date: getEarlierDate(1) }),
+    );
   });
 
   it('adds a step to the selected day', async () => {

@@ -1,5 +1,6 @@
 import {
   listDoneChecklistTitles,
+  listFamilyDays,
   listUnrecordedPractice,
   mergeHistory,
 } from '../../../src/utils/progress/history';
@@ -79,4 +80,19 @@ it('lists a routine step once when two members completed it', () => {
   };
 
   expect(listDoneChecklistTitles([completion, completion])).toEqual(['Set the table']);
+});
+
+it('lists the empty days from activatedDate to yesterday among the logged ones', () => {
+  const days = mergeHistory([buildPage([buildMealLog('stored', '2027-01-11')])], []);
+
+  const familyDays = listFamilyDays(days, {
+    activatedDate: '2027-01-10',
+    currentDate: '2027-01-13',
+  });
+
+  expect(listMealIdsByDate(familyDays)).toEqual([
+    ['2027-01-12'],
+    ['2027-01-11', 'stored'],
+    ['2027-01-10'],
+  ]);
 });
