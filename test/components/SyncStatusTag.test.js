@@ -1,6 +1,7 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
 
 import { SyncStatusTag } from '../../src/components/outbox/SyncStatusTag';
+import '../../src/locales';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -6,13 +6,16 @@ function getBackup(preferences, profileId) {
   return preferences.getPreference(PLAN_BACKUPS_PREFERENCE)?.[profileId];
 }
 
-/** An undefined `backup` removes it. After a failed disk write, the editor still has the edits. */
+/** After a failed disk write, the editor still has the edits. */
 function setBackup(preferences, profileId, backup) {
-  if (backup === getBackup(preferences, profileId)) {
-    return;
-  }
   const backups = { ...preferences.getPreference(PLAN_BACKUPS_PREFERENCE), [profileId]: backup };
   preferences.setPreference(PLAN_BACKUPS_PREFERENCE, backups).catch(() => {});
+}
+
+export function removeDraftBackup(preferences, profileId) {
+  if (getBackup(preferences, profileId)) {
+    setBackup(preferences, profileId, undefined);
+  }
 }
 
 /**
@@ -38,12 +41,15 @@ export function startDraftBackup(preferences, editor) {
   const unsubscribe = editor.subscribe(() => {
     const state = editor.getState();
     const { savedDraft, content } = state;
-    const isSaved = getSaveStatus(state) === 'saved';
-    setBackup(preferences, profileId, isSaved ? undefined : { savedDraft, content });
+    if (getSaveStatus(state) === 'saved') {
+      removeDraftBackup(preferences, profileId);
+    } else {
+      setBackup(preferences, profileId, { savedDraft, content });
+    }
   });
 
   return function stopDraftBackup() {
     unsubscribe();
-    setBackup(preferences, profileId, undefined);
+    removeDraftBackup(preferences, profileId);
   };
 }

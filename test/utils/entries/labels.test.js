@@ -1,3 +1,4 @@
+import '../../../src/locales';
 import { describeMissingMealFields, describeSavedEntry } from '../../../src/utils/entries/labels';
 
 it.each([
