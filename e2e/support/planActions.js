@@ -3,7 +3,7 @@ import { openPatient } from './clinicianActions.js';
 /** Opens the plan editor of an active patient from the caseload. */
 export async function openPlanEditor(page, displayName = 'Milo') {
   await openPatient(page, displayName);
-  await page.getByRole('button', { name: 'Edit plan' }).click();
+  await page.getByRole('button', { name: /^(Edit|Write) plan$/ }).click();
 }
 
 export async function selectPlanTab(page, tabLabel) {

@@ -3,10 +3,6 @@ import { act, renderAsync, screen } from '@testing-library/react-native';
 import { SyncStatusTag } from '../../src/components/outbox/SyncStatusTag';
 import '../../src/locales';
 
-beforeEach(() => jest.useFakeTimers());
-
-afterEach(() => jest.useRealTimers());
-
 it.each([
   [1999, 0],
   [2000, 1],
