@@ -1,3 +1,4 @@
+import { limitPages } from './pageLimit';
 import {
   findLatestTodayQuery,
   getQueryProfileId,
@@ -7,7 +8,6 @@ import {
 
 // Android cannot read a value over about 2 MB, and base64 adds a third to this size.
 const MAX_CACHE_BYTES = 750_000;
-const MAX_PAGE_COUNT = 3;
 
 /** Keeps the data of a failed refetch, and drops its error, which holds the session token. */
 function toPersistedQuery(query) {
@@ -20,10 +20,7 @@ function toPersistedQuery(query) {
     isInvalidated: true,
   };
   if (query.queryType === 'infinite') {
-    state.data = {
-      pages: state.data.pages.slice(0, MAX_PAGE_COUNT),
-      pageParams: state.data.pageParams.slice(0, MAX_PAGE_COUNT),
-    };
+    state.data = limitPages(state.data);
   }
   return { ...query, state };
 }

@@ -8,6 +8,7 @@ import {
 } from '../../constants/preferenceNames';
 import { openAcknowledgedWrites } from '../cache/acknowledgedWrites';
 import { invalidateProfileQueries, invalidateThreadQueries } from '../cache/invalidation';
+import { subscribeToPageLimit } from '../cache/pageLimit';
 import { openPersistedCache } from '../cache/persistedCache';
 import { subscribeToProfileEviction } from '../cache/profileEviction';
 import { createEncryptedStorage } from '../encryptedStorage';
@@ -83,6 +84,7 @@ export async function openUserScope({
     outbox.stopSending,
     cache.stopPersisting,
     storage.close,
+    subscribeToPageLimit(queryClient),
     subscribeToProfileEviction({ queryClient, acknowledgedWrites }),
     startRealtime({ socket, queryClient }),
     onlineManager.subscribe((isOnline) => isOnline && outbox.flushQueue()),
