@@ -5,6 +5,9 @@ import { NextPageStatus } from './NextPageStatus';
 import { QueryFallback } from './QueryFallback';
 import { screenContentStyle } from './ScreenScrollView';
 
+/** The mounted part of a list, in screen heights. FlatList's default of 21 delays taps. */
+export const LIST_WINDOW_SIZE = 7;
+
 /**
  * A Screen's virtualized body for the rows (`data`) of a plain or infinite `query`, with its
  * loading, error and empty states, pull to refresh, and paging. Other props reach FlatList.
@@ -23,6 +26,7 @@ export function ScreenList({ query, errorTitle, emptyState, ...listProps }) {
     <FlatList
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={screenContentStyle}
       refreshControl={refreshControl}
       ListEmptyComponent={

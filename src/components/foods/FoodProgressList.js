@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,6 +24,32 @@ const GROUP_STYLES = {
   unplanned: { icon: 'restaurant', tone: 'neutral' },
 };
 
+const FoodProgressRow = memo(function FoodProgressRow({
+  profileId,
+  food,
+  group,
+  isFirst,
+  isLast,
+  subjectType,
+  hasTargetTag,
+}) {
+  const { t } = useTranslation();
+  const targetLabel = hasTargetTag && describeFoodTarget(food, 'clinician');
+
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      {isFirst && <SectionHeader title={t(`foods.groups.${group}`)} {...GROUP_STYLES[group]} />}
+      <FoodRow
+        profileId={profileId}
+        food={food}
+        level={food.bestLevel}
+        subtitle={describeFoodProgress(food, subjectType)}
+        footnote={targetLabel && <Tag icon="flag" label={targetLabel} style={styles.target} />}
+      />
+    </CardSegment>
+  );
+});
+
 /** A screen body that lists every food of a profile. `hasTargetTags` is for the care team. */
 export function FoodProgressList({ profileId, hasTargetTags = false }) {
   const { t } = useTranslation();
@@ -33,28 +59,19 @@ export function FoodProgressList({ profileId, hasTargetTags = false }) {
   const foods = query.data ?? [];
   const hasSearchField = foods.length >= MIN_SEARCHABLE_FOOD_COUNT || searchText !== '';
 
-  function renderRow({ item: { food, group, isFirst, isLast } }) {
-    const targetLabel = hasTargetTags && describeFoodTarget(food, 'clinician');
-    return (
-      <CardSegment isFirst={isFirst} isLast={isLast}>
-        {isFirst && <SectionHeader title={t(`foods.groups.${group}`)} {...GROUP_STYLES[group]} />}
-        <FoodRow
-          profileId={profileId}
-          food={food}
-          level={food.bestLevel}
-          subtitle={describeFoodProgress(food, subjectType)}
-          footnote={targetLabel && <Tag icon="flag" label={targetLabel} style={styles.target} />}
-        />
-      </CardSegment>
-    );
-  }
-
   return (
     <ScreenList
       query={query}
       data={listFoodRows(foods, searchText)}
       keyExtractor={({ food }) => food.foodId}
-      renderItem={renderRow}
+      renderItem={({ item }) => (
+        <FoodProgressRow
+          {...item}
+          profileId={profileId}
+          subjectType={subjectType}
+          hasTargetTag={hasTargetTags}
+        />
+      )}
       contentContainerStyle={segmentedListStyle}
       ListHeaderComponent={
         hasSearchField ? (

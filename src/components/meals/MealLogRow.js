@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +15,7 @@ import { PhotoImage } from '../photos/PhotoImage';
 import { FoodLevelTags } from './FoodLevelTags';
 
 /** Opens the form for the meal's author, and the read-only detail for anyone else. */
-export function MealLogRow({ mealLog }) {
+export const MealLogRow = memo(function MealLogRow({ mealLog }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
@@ -47,7 +48,7 @@ export function MealLogRow({ mealLog }) {
       )}
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   thumbnail: { width: 44, height: 44, borderRadius: radii.field },

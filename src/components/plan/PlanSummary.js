@@ -6,17 +6,18 @@ import { spacing } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { SectionHeader } from '../SectionHeader';
-import { FoodSections } from './FoodSections';
-import { StepSections } from './StepSections';
+import { renderFoodSections } from './foodSections';
+import { PlanList } from './PlanList';
+import { renderStepSections } from './stepSections';
 
-/** The whole `content` of a published version or a template, read-only. */
-export function PlanSummary({ content }) {
+/** A Screen's body with the whole `content` of a published version or a template, read-only. */
+export function PlanSummary({ content, header }) {
   const { t } = useTranslation();
 
   return (
-    <>
+    <PlanList tabIndex={0} header={header}>
       {Boolean(content.routineText) && (
-        <Card>
+        <Card style={styles.routine}>
           <SectionHeader {...STEP_KIND_STYLES.routine} title={t('plan.routine.title')} />
           <AppText>{content.routineText}</AppText>
         </Card>
@@ -24,15 +25,16 @@ export function PlanSummary({ content }) {
       <AppText role="heading" variant="cardTitle" style={styles.heading}>
         {t('plan.foodCount', { count: content.foods.length })}
       </AppText>
-      <FoodSections foods={content.foods} />
+      {renderFoodSections({ foods: content.foods })}
       <AppText role="heading" variant="cardTitle" style={styles.heading}>
         {t('plan.stepCount', { count: content.steps.length })}
       </AppText>
-      <StepSections content={content} />
-    </>
+      {renderStepSections({ content })}
+    </PlanList>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
+  routine: { marginBottom: spacing.md },
+  heading: { margin: spacing.xs, marginBottom: spacing.md },
 });

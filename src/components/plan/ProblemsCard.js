@@ -36,9 +36,6 @@ export function ProblemsCard({ content, problems }) {
     );
   }
 
-  if (problems.length === 0) {
-    return null;
-  }
   return (
     <Card>
       <SectionHeader

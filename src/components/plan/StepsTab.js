@@ -11,7 +11,9 @@ import { duplicateStep, findAdjacentStep, moveStep, removeStep } from '../../uti
 import { getStepTitle } from '../../utils/plan/labels';
 import { ActionSheet } from '../ActionSheet';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { StepSections } from './StepSections';
+import { PlanList } from './PlanList';
+import { renderStepSections } from './stepSections';
+import { TemplatesHint } from './TemplatesHint';
 
 const MOVES = [
   { offset: -1, icon: 'arrow-upward', labelKey: 'plan.steps.moveUp' },
@@ -23,7 +25,7 @@ export function StepsTab() {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const { crypto } = useServices();
-  const { editor } = usePlanDraft();
+  const { editor, refetchDraft } = usePlanDraft();
   const { content, getAnnotations } = useAnnotatedContent();
   // The selection outlives `overlay`, so that the title stays during the closing animation.
   const [{ seriesId, title }, setSelection] = useState({});
@@ -77,13 +79,15 @@ export function StepsTab() {
 
   return (
     <>
-      <StepSections
-        content={content}
-        getAnnotations={getAnnotations}
-        onStepPress={openStepForm}
-        onMenuPress={openMenu}
-        onAddPress={(kind) => runIfBelowLimit(() => openStepForm({ kind }))}
-      />
+      <PlanList footer={<TemplatesHint />} onRefresh={refetchDraft}>
+        {renderStepSections({
+          content,
+          getAnnotations,
+          onStepPress: openStepForm,
+          onMenuPress: openMenu,
+          onAddPress: (kind) => runIfBelowLimit(() => openStepForm({ kind })),
+        })}
+      </PlanList>
       <ActionSheet
         isVisible={overlay === 'menu'}
         title={title}

@@ -1,45 +1,18 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { STEP_KINDS, STEP_KIND_STYLES } from '../../constants/steps';
-import {
-  findEffectiveCompletion,
-  findLastPracticeResult,
-  selectStepsForWeekday,
-} from '../../utils/entries/planSteps';
+import { selectStepsForWeekday } from '../../utils/entries/planSteps';
 import { Card } from '../Card';
 import { DividedList } from '../DividedList';
 import { EmptyState } from '../EmptyState';
 import { SectionHeader } from '../SectionHeader';
 import { CareTeamText } from './CareTeamText';
-import { ChecklistStepRow } from './ChecklistStepRow';
-import { PracticeStepRow } from './PracticeStepRow';
 
-/**
- * The steps of `plan` for one ISO `weekday`, a card per kind. Without `onStepPress`, as in the
- * clinician's preview, the rows are read-only.
- */
-export function DayPlan({
-  plan,
-  weekday,
-  completions = [],
-  lastPracticeResults = [],
-  onStepPress,
-}) {
+/** The steps of `plan` for one ISO `weekday`, a card per kind. `renderStep` returns a keyed row. */
+export function DayPlan({ plan, weekday, renderStep }) {
   const { t } = useTranslation();
-  const steps = selectStepsForWeekday(plan, weekday);
-
-  function renderStep(step) {
-    const StepRow = step.kind === 'practice' ? PracticeStepRow : ChecklistStepRow;
-    return (
-      <StepRow
-        key={step.seriesId}
-        step={step}
-        completion={findEffectiveCompletion(step, completions)}
-        lastResult={findLastPracticeResult(step, lastPracticeResults)}
-        onPress={onStepPress && (() => onStepPress(step))}
-      />
-    );
-  }
+  const steps = useMemo(() => selectStepsForWeekday(plan, weekday), [plan, weekday]);
 
   function renderSection(kind) {
     const sectionSteps = steps.filter((step) => step.kind === kind);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
@@ -8,22 +9,51 @@ import { useSnackbar } from '../../context/SnackbarContext';
 import { useCompletionActions } from '../../hooks/entries/useCompletions';
 import { playSelectionHaptic } from '../../services/haptics';
 import { getAuthorLabel } from '../../utils/entries/authorLabels';
-import { findEffectiveCompletion, findOwnCompletion } from '../../utils/entries/planSteps';
+import {
+  findEffectiveCompletion,
+  findLastPracticeResult,
+  findOwnCompletion,
+} from '../../utils/entries/planSteps';
 import { DayPlan } from './DayPlan';
+import { DayStepRow } from './DayStepRow';
 
 /** A family's interactive DayPlan for `day`, the data of `useToday`. */
 export function DaySteps({ profileId, day }) {
+  const { user } = useSession();
+  const { date, plan, completions, lastPracticeResults } = day;
+
+  function renderStep(step) {
+    return (
+      <InteractiveStepRow
+        key={step.seriesId}
+        profileId={profileId}
+        date={date}
+        step={step}
+        effectiveCompletion={findEffectiveCompletion(step, completions)}
+        ownCompletion={findOwnCompletion(step, completions, user.id)}
+        lastResult={findLastPracticeResult(step, lastPracticeResults)}
+      />
+    );
+  }
+
+  return <DayPlan plan={plan} weekday={getISODay(parseISO(date))} renderStep={renderStep} />;
+}
+
+// A save renders Today again when it is queued, acknowledged and refetched, but changes one row.
+const InteractiveStepRow = memo(function InteractiveStepRow({
+  profileId,
+  date,
+  step,
+  effectiveCompletion,
+  ownCompletion,
+  lastResult,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const { user } = useSession();
   const { saveCompletion, deleteCompletion } = useCompletionActions();
-  const { date, plan, completions, lastPracticeResults } = day;
 
-  async function toggleStep(step) {
-    const ownCompletion = findOwnCompletion(step, completions, user.id);
-    const effectiveCompletion = findEffectiveCompletion(step, completions);
-
+  async function toggleStep() {
     if (ownCompletion?.state === 'done') {
       await deleteCompletion(ownCompletion);
     } else if (effectiveCompletion?.state === 'done') {
@@ -34,22 +64,20 @@ export function DaySteps({ profileId, day }) {
     }
   }
 
-  function handleStepPress(step) {
+  function handlePress() {
     if (step.kind === 'practice') {
-      const completion = findOwnCompletion(step, completions, user.id);
-      navigation.navigate('Practice', { date, step, completion });
+      navigation.navigate('Practice', { date, step, completion: ownCompletion });
       return;
     }
-    toggleStep(step).catch(() => showSnackbar(t('outbox.storageError'), 'error-outline'));
+    toggleStep().catch(() => showSnackbar(t('outbox.storageError'), 'error-outline'));
   }
 
   return (
-    <DayPlan
-      plan={plan}
-      weekday={getISODay(parseISO(date))}
-      completions={completions}
-      lastPracticeResults={lastPracticeResults}
-      onStepPress={handleStepPress}
+    <DayStepRow
+      step={step}
+      completion={effectiveCompletion}
+      lastResult={lastResult}
+      onPress={handlePress}
     />
   );
-}
+});

@@ -15,6 +15,7 @@ export function ArchivedPlanScreen({ navigation }) {
   const { t } = useTranslation();
   const { profile } = usePlanDraft();
   const plan = useDraftState((state) => state.savedDraft.activePlan);
+  const notice = <Banner icon="inventory-2" message={t('plan.archived.notice')} />;
 
   return (
     <Screen
@@ -35,10 +36,14 @@ export function ArchivedPlanScreen({ navigation }) {
         />
       }
     >
-      <ScreenScrollView tabIndex={0}>
-        <Banner icon="inventory-2" message={t('plan.archived.notice')} />
-        {plan ? <PlanSummary content={plan} /> : <NoVersionsState />}
-      </ScreenScrollView>
+      {plan ? (
+        <PlanSummary content={plan} header={notice} />
+      ) : (
+        <ScreenScrollView>
+          {notice}
+          <NoVersionsState />
+        </ScreenScrollView>
+      )}
     </Screen>
   );
 }

@@ -8,18 +8,15 @@ import { RoutineTab } from '../../components/plan/RoutineTab';
 import { StepsTab } from '../../components/plan/StepsTab';
 import { UnsavedDraftDialog } from '../../components/plan/UnsavedDraftDialog';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useDraftState, usePlanDraft } from '../../context/PlanDraftContext';
-import { isDraftEmpty, listDraftChanges } from '../../services/planDraft/draftState';
+import { useDraftState } from '../../context/PlanDraftContext';
+import { listDraftChanges } from '../../services/planDraft/draftState';
 
 const TAB_COMPONENTS = { foods: FoodsTab, steps: StepsTab, routine: RoutineTab };
 
 export function PlanEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { refetchDraft } = usePlanDraft();
   const changeCount = useDraftState((state) => listDraftChanges(state).length);
-  const isEmpty = useDraftState(isDraftEmpty);
   const selectedTab = route.params?.tab ?? 'foods';
   const TabComponent = TAB_COMPONENTS[selectedTab];
 
@@ -49,17 +46,7 @@ export function PlanEditorScreen({ navigation, route }) {
         </>
       }
     >
-      <ScreenScrollView key={selectedTab} onRefresh={refetchDraft}>
-        <TabComponent />
-        {isEmpty && (
-          <Button
-            variant="surface"
-            icon="library-books"
-            label={t('plan.emptyHint')}
-            onPress={() => navigation.navigate('PlanTemplates')}
-          />
-        )}
-      </ScreenScrollView>
+      <TabComponent />
       <UnsavedDraftDialog />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { DayPlan } from '../../components/today/DayPlan';
+import { DayStepRow } from '../../components/today/DayStepRow';
 import { SafetyNote } from '../../components/today/SafetyNote';
 import { useDraftState, usePlanDraft } from '../../context/PlanDraftContext';
 import { formatIsoWeekday } from '../../utils/plan/labels';
@@ -37,7 +38,11 @@ export function PlanPreviewScreen() {
           />
           <SafetyNote note={profile.safetyNote} />
         </Card>
-        <DayPlan plan={content} weekday={weekday} />
+        <DayPlan
+          plan={content}
+          weekday={weekday}
+          renderStep={(step) => <DayStepRow key={step.seriesId} step={step} />}
+        />
       </ScreenScrollView>
     </Screen>
   );

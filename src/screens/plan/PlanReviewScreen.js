@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { ChangesCard } from '../../components/plan/ChangesCard';
+import { ChangeList } from '../../components/plan/ChangeList';
 import { DraftNotice } from '../../components/plan/DraftNotice';
 import { ProblemsCard } from '../../components/plan/ProblemsCard';
 import { Screen } from '../../components/Screen';
@@ -72,18 +72,24 @@ export function PlanReviewScreen({ navigation }) {
         </>
       }
     >
-      <ScreenScrollView>
-        <ProblemsCard content={content} problems={problems} />
-        <ChangesCard changes={changes} activePlan={savedDraft.activePlan} content={content} />
-        <Banner tone="primary" message={t(`plan.review.effect.${profile.status}`)} />
-        <Button
-          isCompact
-          variant="text"
-          icon="visibility"
-          label={t('plan.preview.action')}
-          onPress={() => navigation.navigate('PlanPreview')}
-        />
-      </ScreenScrollView>
+      <ChangeList
+        changes={changes}
+        activePlan={savedDraft.activePlan}
+        content={content}
+        header={problems.length > 0 && <ProblemsCard content={content} problems={problems} />}
+        footer={
+          <>
+            <Banner tone="primary" message={t(`plan.review.effect.${profile.status}`)} />
+            <Button
+              isCompact
+              variant="text"
+              icon="visibility"
+              label={t('plan.preview.action')}
+              onPress={() => navigation.navigate('PlanPreview')}
+            />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -8,7 +8,6 @@ import { IconButton } from '../../components/IconButton';
 import { PlanSummary } from '../../components/plan/PlanSummary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { colors } from '../../constants/theme';
 import { useDraftState, usePlanDraft } from '../../context/PlanDraftContext';
 import { useSnackbar } from '../../context/SnackbarContext';
@@ -80,9 +79,7 @@ export function PlanTemplateScreen({ navigation, route }) {
         </>
       }
     >
-      <ScreenScrollView tabIndex={0}>
-        <PlanSummary content={getTemplateContent(template)} />
-      </ScreenScrollView>
+      <PlanSummary content={getTemplateContent(template)} />
       <ConfirmDialog
         isVisible={dialog === 'replace'}
         title={t('plan.templates.replace.title')}

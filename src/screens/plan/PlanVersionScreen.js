@@ -27,13 +27,13 @@ export function PlanVersionScreen({ route }) {
         />
       }
     >
-      <ScreenScrollView tabIndex={0}>
-        {planQuery.data ? (
-          <PlanSummary content={planQuery.data} />
-        ) : (
+      {planQuery.data ? (
+        <PlanSummary content={planQuery.data} />
+      ) : (
+        <ScreenScrollView>
           <QueryFallback query={planQuery} errorTitle={t('plan.loadError')} />
-        )}
-      </ScreenScrollView>
+        </ScreenScrollView>
+      )}
     </Screen>
   );
 }

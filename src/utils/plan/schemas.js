@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_ROUTINE_LENGTH } from '../../constants/limits';
 import { EDITOR_FOOD_CATEGORIES, EDITOR_STEP_KINDS } from '../../constants/plans';
-import { collapseWhitespace } from '../text';
+import { collapseWhitespace, normalizeName } from '../text';
 import { createRequiredTextSchema, createTextSchema, translateIssue } from '../validation';
 import { findFoodByName } from './content';
 
@@ -51,8 +51,9 @@ export const stepSchema = stepTextSchema
   });
 
 function reportDuplicateNames(foods, context) {
-  foods.forEach((food, index) => {
-    if (findFoodByName(foods, food.name) !== food) {
+  const names = foods.map((food) => normalizeName(food.name));
+  names.forEach((name, index) => {
+    if (names.indexOf(name) !== index) {
       const message = t('plan.foodForm.duplicateName');
       context.addIssue({ code: 'custom', path: [index, 'name'], message });
     }

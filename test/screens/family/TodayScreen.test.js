@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { DayStepRow } from '../../../src/components/today/DayStepRow';
 import { shiftDate } from '../../../src/utils/calendarDates';
 import { getDeviceDate } from '../../../src/utils/deviceTime';
 import {
@@ -13,6 +14,10 @@ import { fillField, pressButton, pressControl } from '../../support/interactions
 import { renderApp } from '../../support/renderApp';
 import { failRequests } from '../../support/serverFaults';
 import { createFamilyFixture } from '../../support/testServer';
+
+jest.mock('../../../src/components/today/DayStepRow', () => ({
+  DayStepRow: jest.fn(jest.requireActual('../../../src/components/today/DayStepRow').DayStepRow),
+}));
 
 const STEP_TITLE = 'Set the table';
 
@@ -43,6 +48,20 @@ it('shows the safety note', async () => {
   await renderApp(createFamilyFixture({ safetyNote: 'Egg allergy.' }));
 
   expect(await screen.findByLabelText('Safety note: Egg allergy.')).toBeOnTheScreen();
+});
+
+it('renders no other step when one is ticked', async () => {
+  const { server, user, profile } = createFamilyFixture();
+  createPlan(server, { profile, steps: [{ title: STEP_TITLE }, { title: 'Wash hands' }] });
+  await renderApp({ server, user });
+  await screen.findByText('Wash hands');
+  DayStepRow.mockClear();
+
+  await pressControl('checkbox', new RegExp(STEP_TITLE));
+  await screen.findByRole('checkbox', { checked: true });
+
+  const renderedTitles = DayStepRow.mock.calls.map(([{ step }]) => step.title);
+  expect(new Set(renderedTitles)).toEqual(new Set(['Set the table']));
 });
 
 it('orders the sections by step kind', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { act, screen } from '@testing-library/react-native';
 
+import { createPlan } from '../../support/factories';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { createDraft, createPlanFixture, findSavedDraft } from '../../support/planFactories';
 import { createFoodProgress } from '../../support/progressFactories';
@@ -17,6 +18,17 @@ describe('foods', () => {
     await renderPlanEditor(fixture);
 
     expect(await screen.findByText("Recent best: didn't interact")).toBeOnTheScreen();
+  });
+
+  it('mounts only the first rows of a plan with 200 foods', async () => {
+    const fixture = createPlanFixture();
+    fixture.plan.status = 'superseded';
+    const foods = Array.from({ length: 200 }, (_, index) => ({ name: `Food ${index}` }));
+    createPlan(fixture.server, { profile: fixture.profile, foods });
+
+    await renderPlanEditor(fixture);
+
+    expect(screen.getAllByText(/^Food \d+$/)).toHaveLength(10);
   });
 
   it('adds a food that the family logged under its existing id', async () => {

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { describeChange } from '../../utils/plan/changeLabels';
-import { Card } from '../Card';
-import { DividedList } from '../DividedList';
 import { IconCircle } from '../IconCircle';
-import { SectionHeader } from '../SectionHeader';
 import { PlanItemRow } from './PlanItemRow';
+import { PlanList } from './PlanList';
+import { renderPlanSection } from './planSection';
 
-/** Describes the `changes` from `activePlan`, which may be null, to `content`. */
-export function ChangesCard({ changes, activePlan, content }) {
+/** A PlanList of the `changes` from `activePlan`, which may be null, to `content`. */
+export function ChangeList({ changes, activePlan, content, ...listProps }) {
   const { t } = useTranslation();
   const foods = [...content.foods, ...(activePlan?.foods ?? [])];
+  const title = activePlan
+    ? t('plan.review.changes', { version: activePlan.version })
+    : t('plan.review.firstChanges');
 
   function renderChange(change) {
     const { icon, tone, title, details } = describeChange(change, foods);
@@ -26,15 +28,8 @@ export function ChangesCard({ changes, activePlan, content }) {
   }
 
   return (
-    <Card>
-      <SectionHeader
-        title={
-          activePlan
-            ? t('plan.review.changes', { version: activePlan.version })
-            : t('plan.review.firstChanges')
-        }
-      />
-      <DividedList>{changes.map(renderChange)}</DividedList>
-    </Card>
+    <PlanList {...listProps}>
+      {renderPlanSection({ title, rows: changes.map(renderChange) })}
+    </PlanList>
   );
 }
