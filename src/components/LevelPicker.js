@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
@@ -26,7 +27,7 @@ function getStopColors(level, selectedLevel) {
 }
 
 /** Selects an engagement level. `value` is null until one is chosen; `targetLevel` is outlined. */
-export function LevelPicker({
+export const LevelPicker = memo(function LevelPicker({
   label,
   labelVariant = 'bodyBold',
   value,
@@ -69,7 +70,7 @@ export function LevelPicker({
       <FieldError message={errorMessage} />
     </View>
   );
-}
+});
 
 function LevelStop({ level, selectedLevel, size, isTarget, onPress }) {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +13,13 @@ import { SelectionAnimation } from './SelectionAnimation';
 import { Touchable } from './Touchable';
 
 /** Selects 1 to 5 on a `scale` of `calmness`, `caregiverStress` or `selfMood`. */
-export function ScorePicker({ label, scale, value, errorMessage, onChange }) {
+export const ScorePicker = memo(function ScorePicker({
+  label,
+  scale,
+  value,
+  errorMessage,
+  onChange,
+}) {
   const { t } = useTranslation();
 
   function selectScore(score) {
@@ -57,7 +64,7 @@ export function ScorePicker({ label, scale, value, errorMessage, onChange }) {
       <FieldError message={errorMessage} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm },

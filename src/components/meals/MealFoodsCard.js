@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -34,15 +35,20 @@ export function MealFoodsCard({ control, mealFoods }) {
           />
         )}
         {foods.map((food, index) => (
-          <LevelPicker
+          <FoodLevelPicker
             key={food.foodId ?? food.name}
+            index={index}
             label={food.name}
             value={food.level}
             errorMessage={foodErrors?.[index]?.name?.message ?? foodErrors?.[index]?.level?.message}
-            onChange={(level) => mealFoods.setFoodLevel(food, level)}
+            onLevelChange={mealFoods.setFoodLevel}
           />
         ))}
       </DividedList>
     </Card>
   );
 }
+
+const FoodLevelPicker = memo(function FoodLevelPicker({ index, onLevelChange, ...pickerProps }) {
+  return <LevelPicker {...pickerProps} onChange={(level) => onLevelChange(index, level)} />;
+});

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import {
   appendFoods,
   deduplicateFoods,
@@ -6,6 +8,13 @@ import {
 } from '../../utils/entries/meals';
 import { useCurrentDate } from '../useCurrentDate';
 import { useToday } from './useToday';
+
+function updateFoods(form, getNextFoods) {
+  form.setValue('foods', getNextFoods(form.getValues('foods')), {
+    shouldDirty: true,
+    shouldValidate: form.getFieldState('foods').invalid,
+  });
+}
 
 /** The foods that the meal `form` suggests, and the operations on its `foods` field. */
 export function useMealFoods(form, profileId) {
@@ -16,15 +25,8 @@ export function useMealFoods(form, profileId) {
     ...(day?.recentFoods ?? []),
   ]);
 
-  function updateFoods(getNextFoods) {
-    form.setValue('foods', getNextFoods(form.getValues('foods')), {
-      shouldDirty: true,
-      shouldValidate: form.getFieldState('foods').invalid,
-    });
-  }
-
   function addFoods(addedFoods) {
-    updateFoods((foods) => appendFoods(foods, addedFoods));
+    updateFoods(form, (foods) => appendFoods(foods, addedFoods));
   }
 
   function addTypedFoods() {
@@ -33,14 +35,17 @@ export function useMealFoods(form, profileId) {
   }
 
   function removeFood(removedFood) {
-    updateFoods((foods) => foods.filter((food) => !isSameFood(food, removedFood)));
+    updateFoods(form, (foods) => foods.filter((food) => !isSameFood(food, removedFood)));
   }
 
-  function setFoodLevel(changedFood, level) {
-    updateFoods((foods) =>
-      foods.map((food) => (isSameFood(food, changedFood) ? { ...food, level } : food)),
-    );
-  }
+  const setFoodLevel = useCallback(
+    (changedIndex, level) => {
+      updateFoods(form, (foods) =>
+        foods.map((food, index) => (index === changedIndex ? { ...food, level } : food)),
+      );
+    },
+    [form],
+  );
 
   return {
     suggestedFoods,
