@@ -42,6 +42,7 @@ export const test = baseTest.extend({
       const context = await browser.newContext();
       contexts.push(context);
       recordBrowserErrors(context, browserErrors);
+      await context.clock.install({ time: server.clock.now() });
       const page = await openPreview(context, server);
       if (user) {
         await signIn(page, server, user.email);

@@ -12,11 +12,10 @@ export async function setPermissions(context, origin, permissions) {
 }
 
 /**
- * Opens the exported preview in a new page of `context`, on the clock of `server`. Its files are
- * served from disk, so a reload works offline, as a cold start does on a phone.
+ * Opens the exported preview in a new page of `context`. Its files are served from disk, so a
+ * reload works offline, as a cold start does on a phone.
  */
 export async function openPreview(context, server) {
-  await context.clock.install({ time: server.clock.now() });
   await context.route(
     ({ pathname }) => EXPORT_PATH_PATTERN.test(pathname),
     (route) => {

@@ -5,12 +5,11 @@ import { createTestClock } from '../../server/test/support/testClock.js';
 import { createTestDatabase } from '../../server/test/support/testDatabase.js';
 
 /**
- * Starts the real server on a new database, with its clock at Wednesday, January 13, 2027. The
+ * Starts the real server on a new database, by default on Wednesday, January 13, 2027. The
  * result is the `server` argument of the factories in server/test/support.
  */
-export async function startTestServer() {
+export async function startTestServer({ clock = createTestClock() } = {}) {
   const logger = createLogger({ destination: { write: () => {} } });
-  const clock = createTestClock();
   const sentMail = [];
   const { db, dropDatabase } = await createTestDatabase(logger);
   const { port, close } = await startServer({
