@@ -22,7 +22,7 @@ async function seedDatabase(db) {
   const change = { user: clinician.user, now: new Date(), timeZone: profile.timeZone };
   const draftRequest = buildDraft(profile, { steps: [buildStep()] });
   const { profileId, revision } = await saveDraft(db, { ...change, request: draftRequest });
-  const { plan } = await publishDraft(db, { ...change, request: { profileId, revision } });
+  const plan = await publishDraft(db, { ...change, request: { profileId, revision } });
   return {
     credentials: { email: family.user.email, password },
     profileId,

@@ -2,14 +2,14 @@ import { createRoute, OpenAPIHono } from '@hono/zod-openapi';
 import { requireRole } from '../access/requireRole.js';
 import { describeErrors, describeJsonResponse } from '../common/openApi.js';
 import { createCaseloadReader } from './caseloadReader.js';
-import { caseloadPageSchema, caseloadQuerySchema } from './schemas.js';
+import { caseloadPageSchema, caseloadPageQuerySchema } from './schemas.js';
 
 const listCaseloadRoute = createRoute({
   operationId: 'listCaseload',
+  summary: 'List the profiles whose care team includes the caller',
   method: 'get',
   path: '/caseload',
-  summary: 'List the profiles whose care team includes the caller',
-  request: { query: caseloadQuerySchema },
+  request: { query: caseloadPageQuerySchema },
   responses: {
     200: describeJsonResponse(
       caseloadPageSchema,

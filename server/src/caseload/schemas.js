@@ -1,11 +1,15 @@
 import { z } from '@hono/zod-openapi';
-import { createTextSchema, dateSchema, idSchema, levelSchema } from '../common/fields.js';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  ignoreEmptyString,
+  levelSchema,
+} from '../common/fields.js';
 import { MAX_NAME_LENGTH } from '../common/limits.js';
 import { createPageQuerySchema } from '../common/pagination.js';
-import { ageBandEnum, profileStatusEnum, subjectTypeEnum } from '../db/schema/index.js';
+import { ageBandSchema, profileStatusSchema, subjectTypeSchema } from '../profiles/schemas.js';
 import { countSchema, foodReferenceSchema, practiceSummarySchema } from '../progress/schemas.js';
-
-const statusSchema = z.enum(profileStatusEnum.enumValues);
 
 const cursorSchema = z.object({
   id: idSchema,
@@ -13,8 +17,10 @@ const cursorSchema = z.object({
   hasMessageOrDiaryReason: z.boolean(),
 });
 
-export const caseloadQuerySchema = createPageQuerySchema(cursorSchema).extend({
-  status: statusSchema.optional().describe('Defaults to active and invited profiles'),
+export const caseloadPageQuerySchema = createPageQuerySchema(cursorSchema).extend({
+  status: ignoreEmptyString(profileStatusSchema.optional()).describe(
+    'Defaults to active and invited profiles',
+  ),
   search: createTextSchema(MAX_NAME_LENGTH, { minLength: 0 })
     .default('')
     .describe('Part of displayName; case and accents are ignored'),
@@ -49,9 +55,9 @@ const caseloadItemSchema = z
   .object({
     id: idSchema.describe("The profile's id"),
     displayName: z.string(),
-    ageBand: z.enum(ageBandEnum.enumValues),
-    subjectType: z.enum(subjectTypeEnum.enumValues).nullable(),
-    status: statusSchema,
+    ageBand: ageBandSchema,
+    subjectType: subjectTypeSchema.nullable(),
+    status: profileStatusSchema,
     timeZone: z.string(),
     activatedDate: dateSchema.nullable(),
     today: dateSchema.describe("In the profile's time zone"),

@@ -1,13 +1,15 @@
 /**
  * A failure that is reported to the client. The app maps `code` to a sentence; `message` is for
- * programmers, and names fields, ids and limits but never contains users' text.
+ * programmers, and names fields, ids and limits but never contains users' text. The properties of
+ * `details` become further fields of the response's `error`.
  */
 export class ApiError extends Error {
-  constructor(status, code, message, { headers, cause } = {}) {
+  constructor(status, code, message, { details, headers, cause } = {}) {
     super(message, { cause });
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
+    this.details = details;
     this.headers = headers;
   }
 }

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { idSchema, levelSchema } from '../common/fields.js';
+import { idSchema, ignoreEmptyString, levelSchema } from '../common/fields.js';
 import { completionStateEnum } from '../db/schema/index.js';
 import { entryRequestSchema, entrySchema } from '../entries/schemas.js';
 import { stepKindSchema } from '../plans/schemas.js';
@@ -7,7 +7,11 @@ import { stepKindSchema } from '../plans/schemas.js';
 const stateSchema = z.enum(completionStateEnum.enumValues);
 
 export const completionRequestSchema = entryRequestSchema
-  .extend({ stepId: idSchema, state: stateSchema, levelReached: levelSchema.nullish() })
+  .extend({
+    stepId: idSchema,
+    state: stateSchema,
+    levelReached: ignoreEmptyString(levelSchema.nullish()),
+  })
   .openapi('CompletionRequest');
 
 export const completionSchema = entrySchema

@@ -36,7 +36,7 @@ export function createDatabase({ databaseUrl, logger }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     // Dates arrive as text, and any other style would be misread without an error.
-    options: '-c DateStyle=ISO',
+    onConnect: (client) => client.query('set DateStyle = ISO'),
     max: MAX_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,

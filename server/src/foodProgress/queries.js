@@ -6,7 +6,7 @@ import {
   selectFoodOffers,
   selectLatestFoodOffers,
 } from '../progress/foodOffers.js';
-import { PLAN_FOOD_COLUMNS, PLAN_FOOD_ORDER } from '../progress/rangeQueries.js';
+import { planFoodColumns, planFoodOrder } from '../progress/rangeQueries.js';
 import { MAX_CHART_DAYS, RECENT_OFFER_COUNT } from './schemas.js';
 
 /**
@@ -33,7 +33,7 @@ export function listFoodProgress(db, { profileId, recentStartDate }) {
 
   return db
     .select({
-      ...PLAN_FOOD_COLUMNS,
+      ...planFoodColumns,
       chainFromFoodId: planFoods.chainFromFoodId,
       offerCount: totals.offerCount,
       bestLevel: totals.bestLevel,
@@ -47,7 +47,7 @@ export function listFoodProgress(db, { profileId, recentStartDate }) {
     .where(
       and(eq(foods.profileId, profileId), or(isNotNull(planFoods.id), gt(totals.offerCount, 0))),
     )
-    .orderBy(...PLAN_FOOD_ORDER);
+    .orderBy(...planFoodOrder);
 }
 
 export async function listDailyLevels(db, foodId) {

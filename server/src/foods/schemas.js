@@ -1,11 +1,13 @@
 import { z } from '@hono/zod-openapi';
-import { idSchema, nameSchema } from '../common/fields.js';
+import { idSchema, ignoreEmptyString, nameSchema } from '../common/fields.js';
 import { normalizeText } from '../common/text.js';
 
 export const foodNameSchema = nameSchema.refine(
   (name) => normalizeText(name) !== '',
   'must contain a character other than an accent or a space',
 );
+
+export const optionalFoodNameSchema = ignoreEmptyString(foodNameSchema.nullish());
 
 export const foodSchema = z
   .object({ id: idSchema, profileId: idSchema, name: z.string() })

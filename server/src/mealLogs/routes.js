@@ -10,7 +10,7 @@ import {
 import { requireDeleteAccess } from '../entries/authorship.js';
 import { createMealLogQueries } from './queries.js';
 import {
-  mealLogListQuerySchema,
+  mealLogPageQuerySchema,
   mealLogPageSchema,
   mealLogRequestSchema,
   mealLogSchema,
@@ -24,29 +24,29 @@ const saveResponses = {
 };
 
 const createMealLogRoute = createRoute({
-  method: 'post',
-  path: '/meal-logs',
   operationId: 'createMealLog',
   summary: 'Log a meal',
   description: 'A food given more than once is stored once, with its highest level.',
+  method: 'post',
+  path: '/meal-logs',
   request: { body: describeJsonBody(mealLogRequestSchema) },
   responses: saveResponses,
 });
 
 const updateMealLogRoute = createRoute({
-  method: 'put',
-  path: '/meal-logs/{id}',
   operationId: 'updateMealLog',
   summary: "Replace the caller's meal if recordedAt is newer, or create it if the id is new",
+  method: 'put',
+  path: '/meal-logs/{id}',
   request: { params: idParamsSchema, body: describeJsonBody(mealLogRequestSchema) },
   responses: saveResponses,
 });
 
 const deleteMealLogRoute = createRoute({
-  method: 'delete',
-  path: '/meal-logs/{id}',
   operationId: 'deleteMealLog',
   summary: "Delete the caller's meal",
+  method: 'delete',
+  path: '/meal-logs/{id}',
   request: { params: idParamsSchema },
   responses: {
     204: { description: 'The id is deleted, also for writes that arrive later' },
@@ -55,11 +55,11 @@ const deleteMealLogRoute = createRoute({
 });
 
 const listMealLogsRoute = createRoute({
-  method: 'get',
-  path: '/meal-logs',
   operationId: 'listMealLogs',
   summary: "List every member's meals, newest first",
-  request: { query: mealLogListQuerySchema },
+  method: 'get',
+  path: '/meal-logs',
+  request: { query: mealLogPageQuerySchema },
   responses: {
     200: describeJsonResponse(mealLogPageSchema, 'A page of meals'),
     ...describeProfileErrors(),
@@ -67,10 +67,10 @@ const listMealLogsRoute = createRoute({
 });
 
 const getMealLogRoute = createRoute({
-  method: 'get',
-  path: '/meal-logs/{id}',
   operationId: 'getMealLog',
   summary: 'Get a meal',
+  method: 'get',
+  path: '/meal-logs/{id}',
   request: { params: idParamsSchema },
   responses: {
     200: describeJsonResponse(mealLogSchema, 'The meal'),

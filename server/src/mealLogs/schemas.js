@@ -1,16 +1,22 @@
 import { z } from '@hono/zod-openapi';
-import { dateSchema, idSchema, levelSchema, timestampSchema } from '../common/fields.js';
+import {
+  dateSchema,
+  idSchema,
+  levelSchema,
+  optionalIdSchema,
+  timestampSchema,
+} from '../common/fields.js';
 import { MAX_FOODS_PER_MEAL } from '../common/limits.js';
 import { createPageQuerySchema, createPageSchema } from '../common/pagination.js';
 import { mealTypeEnum } from '../db/schema/index.js';
 import { entryRequestSchema, entrySchema } from '../entries/schemas.js';
-import { foodNameSchema } from '../foods/schemas.js';
+import { optionalFoodNameSchema } from '../foods/schemas.js';
 
 export const mealTypeSchema = z.enum(mealTypeEnum.enumValues);
 const calmnessSchema = z.int().min(1).max(5);
 
 const mealFoodRequestSchema = z
-  .object({ foodId: idSchema.nullish(), freeName: foodNameSchema.nullish(), level: levelSchema })
+  .object({ foodId: optionalIdSchema, freeName: optionalFoodNameSchema, level: levelSchema })
   .refine((food) => Boolean(food.foodId ?? food.freeName), 'must have foodId or freeName');
 
 export const mealLogRequestSchema = entryRequestSchema
@@ -18,7 +24,7 @@ export const mealLogRequestSchema = entryRequestSchema
     mealType: mealTypeSchema,
     calmness: calmnessSchema,
     foods: z.array(mealFoodRequestSchema).max(MAX_FOODS_PER_MEAL),
-    photoId: idSchema.nullish(),
+    photoId: optionalIdSchema,
   })
   .openapi('MealLogRequest');
 
@@ -34,6 +40,6 @@ export const mealLogSchema = entrySchema
 
 export const mealLogPageSchema = createPageSchema(mealLogSchema, 'MealLogPage');
 
-export const mealLogListQuerySchema = createPageQuerySchema(
+export const mealLogPageQuerySchema = createPageQuerySchema(
   z.object({ date: dateSchema, recordedAt: timestampSchema.pipe(z.coerce.date()), id: idSchema }),
 ).extend({ profileId: idSchema });

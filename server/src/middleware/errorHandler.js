@@ -15,7 +15,7 @@ function convertHttpException(exception) {
 export function createErrorHandler(logger) {
   return function handleError(error, context) {
     const cause = error instanceof HTTPException ? convertHttpException(error) : error;
-    const { status, code, message, headers } = reportError(logger, cause);
-    return context.json({ error: { code, message } }, status, headers);
+    const { status, code, message, details, headers } = reportError(logger, cause);
+    return context.json({ error: { code, message, ...details } }, status, headers);
   };
 }

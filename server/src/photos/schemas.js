@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { idSchema } from '../common/fields.js';
+import { idSchema, ignoreEmptyString } from '../common/fields.js';
 
 export const binaryFileSchema = z.instanceof(File).openapi({ type: 'string', format: 'binary' });
 
@@ -9,4 +9,6 @@ export const photoSchema = z
   .object({ id: idSchema, profileId: idSchema, photoUrl: z.string() })
   .openapi('Photo');
 
-export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
+export const photoQuerySchema = z.object({
+  size: ignoreEmptyString(z.enum(['full', 'thumbnail']).default('full')),
+});

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { findOrCreateFoods } from '../foods/queries.js';
 import { writeDraft } from '../plans/drafts.js';
-import { beginRevision } from '../plans/revisions.js';
+import { revisePlan } from '../plans/revisions.js';
 
 async function buildDraftContent(transaction, profileId, { routineText, foods, steps }) {
   const names = [
@@ -29,15 +29,7 @@ async function buildDraftContent(transaction, profileId, { routineText, foods, s
 /** Replaces the profile's draft with `template`, and creates the foods that the profile lacks. */
 export function applyTemplate(db, { user, template, profileId, revision, now }) {
   const request = { profileId, revision, templateId: template.id };
-  return db.transaction(async (transaction) => {
-    const { repeatedPlan, revisionValues } = await beginRevision(transaction, {
-      user,
-      request,
-      now,
-    });
-    if (repeatedPlan) {
-      return repeatedPlan;
-    }
+  return revisePlan(db, { user, request, now }, async (transaction, revisionValues) => {
     const content = await buildDraftContent(transaction, profileId, template);
     return writeDraft(transaction, { profileId, content, revisionValues });
   });

@@ -3,7 +3,7 @@ import { idSchema, levelSchema, nameSchema, timestampSchema } from '../common/fi
 import { MAX_FOODS_PER_PLAN, MAX_STEPS_PER_PLAN } from '../common/limits.js';
 import { createPageSchema } from '../common/pagination.js';
 import { normalizeText } from '../common/text.js';
-import { foodNameSchema } from '../foods/schemas.js';
+import { foodNameSchema, optionalFoodNameSchema } from '../foods/schemas.js';
 import {
   foodCategorySchema,
   hasUniqueValues,
@@ -17,7 +17,7 @@ const templateFoodRequestSchema = z.object({
   name: foodNameSchema,
   category: foodCategorySchema,
   targetLevel: levelSchema,
-  chainFromName: foodNameSchema.nullish(),
+  chainFromName: optionalFoodNameSchema,
 });
 
 export const createTemplateRequestSchema = z
@@ -33,7 +33,7 @@ export const createTemplateRequestSchema = z
         'name must be unique, ignoring case, accents and extra spaces',
       ),
     steps: z
-      .array(stepContentRequestSchema.extend({ foodName: foodNameSchema.nullish() }))
+      .array(stepContentRequestSchema.extend({ foodName: optionalFoodNameSchema }))
       .max(MAX_STEPS_PER_PLAN),
   })
   .openapi('CreatePlanTemplateRequest');

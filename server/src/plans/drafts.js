@@ -1,15 +1,16 @@
 import { and, eq } from 'drizzle-orm';
 import { planFoods, plans, planSteps } from '../db/schema/index.js';
 import { listFoodsByIds, requireKnownFoods } from '../foods/queries.js';
+import { lockProfile, lockWritableProfile } from '../profiles/locks.js';
 import { findActivePlan, findSavedDraft, isPublished } from './queries.js';
-import { beginRevision, lockRevision, requireCurrentRevision, setRevision } from './revisions.js';
+import { incrementRevision, revisePlan } from './revisions.js';
 
 const EMPTY_PLAN = { version: 0, routineText: '', foods: [], steps: [] };
 
 /** Returns the saved draft, else an unsaved copy of the active plan, else an empty draft. */
 export function getDraft(db, profileId) {
   return db.transaction(async (transaction) => {
-    const revision = await lockRevision(transaction, profileId);
+    const { planRevision: revision } = await lockProfile(transaction, profileId);
     const activePlan = (await findActivePlan(transaction, profileId)) ?? null;
     const savedDraft = await findSavedDraft(transaction, profileId);
     if (savedDraft) {
@@ -37,7 +38,7 @@ async function replacePlanRows(transaction, table, planId, rows) {
   }
 }
 
-/** Replaces the profile's draft with `content`. `revisionValues` comes from beginRevision. */
+/** Replaces the profile's draft with `content`. `revisionValues` comes from revisePlan. */
 export async function writeDraft(transaction, { profileId, content, revisionValues }) {
   const publishedCount = await transaction.$count(
     plans,
@@ -60,7 +61,6 @@ export async function writeDraft(transaction, { profileId, content, revisionValu
   }));
   await replacePlanRows(transaction, planFoods, id, foodRows);
   await replacePlanRows(transaction, planSteps, id, stepRows);
-  await setRevision(transaction, profileId, revisionValues.revision);
   return findSavedDraft(transaction, profileId);
 }
 
@@ -73,15 +73,7 @@ async function requireProfileFoods(transaction, { profileId, foods, steps }) {
 }
 
 export function saveDraft(db, { user, request, now }) {
-  return db.transaction(async (transaction) => {
-    const { repeatedPlan, revisionValues } = await beginRevision(transaction, {
-      user,
-      request,
-      now,
-    });
-    if (repeatedPlan) {
-      return repeatedPlan;
-    }
+  return revisePlan(db, { user, request, now }, async (transaction, revisionValues) => {
     await requireProfileFoods(transaction, request);
     return writeDraft(transaction, {
       profileId: request.profileId,
@@ -94,13 +86,12 @@ export function saveDraft(db, { user, request, now }) {
 /** Deletes the saved draft. Without one it does nothing, so a retry succeeds. */
 export function discardDraft(db, { profileId, revision }) {
   return db.transaction(async (transaction) => {
-    const currentRevision = await lockRevision(transaction, profileId);
+    const profile = await lockWritableProfile(transaction, profileId);
     const draft = await findSavedDraft(transaction, profileId);
     if (!draft) {
       return;
     }
-    requireCurrentRevision(revision, currentRevision);
+    await incrementRevision(transaction, profile, revision);
     await transaction.delete(plans).where(eq(plans.id, draft.id));
-    await setRevision(transaction, profileId, currentRevision + 1);
   });
 }

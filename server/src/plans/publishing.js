@@ -4,7 +4,7 @@ import { getLocalDate } from '../common/dates.js';
 import { plans, planSteps } from '../db/schema/index.js';
 import { listPlanProblems } from './problems.js';
 import { findActivePlan, findSavedDraft, isActivePlan, listPublishedSteps } from './queries.js';
-import { beginRevision, setRevision } from './revisions.js';
+import { revisePlan } from './revisions.js';
 
 function hasChangedKindOrFood(step, publishedSteps) {
   return publishedSteps.some(
@@ -33,26 +33,23 @@ async function restartChangedSeries(transaction, draft) {
     .where(inArray(planSteps.id, changedStepIds));
 }
 
-/** Makes the draft the active plan. Returns `{ plan }`, or `{ problems }` with nothing changed. */
+function requireValidDraft(draft) {
+  const problems = listPlanProblems(draft);
+  if (problems.length > 0) {
+    const message = 'the draft is invalid; error.problems lists each food or step to correct';
+    throw new ApiError(422, 'plan_invalid', message, { details: { problems } });
+  }
+}
+
+/** Makes the draft the active plan, and returns it. */
 export function publishDraft(db, { user, request, now, timeZone }) {
   const { profileId } = request;
-  return db.transaction(async (transaction) => {
-    const { repeatedPlan, revisionValues } = await beginRevision(transaction, {
-      user,
-      request,
-      now,
-    });
-    if (repeatedPlan) {
-      return { plan: repeatedPlan };
-    }
+  return revisePlan(db, { user, request, now }, async (transaction, revisionValues) => {
     const draft = await findSavedDraft(transaction, profileId);
     if (!draft) {
       throw new ApiError(409, 'no_draft', `profile ${profileId} has no saved draft`);
     }
-    const problems = listPlanProblems(draft);
-    if (problems.length > 0) {
-      return { problems };
-    }
+    requireValidDraft(draft);
 
     await restartChangedSeries(transaction, draft);
     await transaction
@@ -63,7 +60,6 @@ export function publishDraft(db, { user, request, now, timeZone }) {
       .update(plans)
       .set({ ...revisionValues, status: 'active', effectiveDate: getLocalDate(now, timeZone) })
       .where(eq(plans.id, draft.id));
-    await setRevision(transaction, profileId, revisionValues.revision);
-    return { plan: await findActivePlan(transaction, profileId) };
+    return findActivePlan(transaction, profileId);
   });
 }

@@ -30,7 +30,7 @@ const planStepsSubquery = selectJsonObject({
   .where(eq(planSteps.planId, plans.id))
   .orderBy(planSteps.order);
 
-export const planSelection = {
+export const planColumns = {
   id: plans.id,
   profileId: plans.profileId,
   version: plans.version,
@@ -49,7 +49,7 @@ export const isActivePlan = sql`${plans.status} = 'active'`;
 
 async function findPlan(db, ...conditions) {
   const [plan] = await db
-    .select(planSelection)
+    .select(planColumns)
     .from(plans)
     .where(and(...conditions));
   return plan;

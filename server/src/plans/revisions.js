@@ -1,52 +1,35 @@
-import { eq } from 'drizzle-orm';
 import { ApiError } from '../common/apiError.js';
 import { computeSha256 } from '../common/digest.js';
-import { profiles } from '../db/schema/index.js';
+import { setProfileColumns } from '../profiles/lifecycle.js';
+import { lockWritableProfile } from '../profiles/locks.js';
 import { findPlanByRequestHash } from './queries.js';
 
-/** Returns the profile's revision, and blocks other changes to its plans until the commit. */
-export async function lockRevision(transaction, profileId) {
-  const [{ planRevision }] = await transaction
-    .select({ planRevision: profiles.planRevision })
-    .from(profiles)
-    .where(eq(profiles.id, profileId))
-    .for('no key update');
+/** Returns the locked profile's next revision, or throws a 409 ApiError for a stale `revision`. */
+export async function incrementRevision(transaction, profile, revision) {
+  if (revision !== profile.planRevision) {
+    const message = `revision ${revision} is not the current revision ${profile.planRevision}`;
+    throw new ApiError(409, 'revision_conflict', message);
+  }
+  const planRevision = revision + 1;
+  await setProfileColumns(transaction, profile.id, { planRevision });
   return planRevision;
 }
 
-export async function setRevision(transaction, profileId, planRevision) {
-  await transaction.update(profiles).set({ planRevision }).where(eq(profiles.id, profileId));
-}
-
-export function requireCurrentRevision(revision, currentRevision) {
-  if (revision !== currentRevision) {
-    throw new ApiError(
-      409,
-      'revision_conflict',
-      `revision ${revision} is not the current revision ${currentRevision}`,
-    );
-  }
-}
-
 /**
- * Locks the profile's plans for `request`, which has `profileId` and `revision`. Returns
- * `{ repeatedPlan }` when the same request of the same user already produced that plan, and
- * otherwise `{ revisionValues }`, the columns to store on the changed plan.
+ * Resolves to the plan of `writePlan(transaction, revisionValues)`, which must store
+ * `revisionValues` on that plan. `request` has `profileId` and `revision`. A repeat of it by the
+ * same user resolves to the stored plan instead.
  */
-export async function beginRevision(transaction, { user, request, now }) {
-  const currentRevision = await lockRevision(transaction, request.profileId);
-  const requestHash = computeSha256(JSON.stringify([user.id, request]));
-  const repeatedPlan = await findPlanByRequestHash(transaction, request.profileId, requestHash);
-  if (repeatedPlan) {
-    return { repeatedPlan };
-  }
-  requireCurrentRevision(request.revision, currentRevision);
-  return {
-    revisionValues: {
-      revision: currentRevision + 1,
-      requestHash,
-      updatedBy: user.id,
-      updatedAt: now,
-    },
-  };
+export function revisePlan(db, { user, request, now }, writePlan) {
+  return db.transaction(async (transaction) => {
+    const profile = await lockWritableProfile(transaction, request.profileId);
+    const requestHash = computeSha256(JSON.stringify([user.id, request]));
+    const storedPlan = await findPlanByRequestHash(transaction, profile.id, requestHash);
+    if (storedPlan) {
+      return storedPlan;
+    }
+
+    const revision = await incrementRevision(transaction, profile, request.revision);
+    return writePlan(transaction, { revision, requestHash, updatedBy: user.id, updatedAt: now });
+  });
 }

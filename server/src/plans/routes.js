@@ -137,16 +137,7 @@ export function createPlanRoutes({ db, clock, realtime, requireProfileAccess }) 
       action: 'publishPlan',
       isWrite: true,
     });
-    const { plan, problems } = await publishDraft(db, {
-      user,
-      request,
-      now: clock.now(),
-      timeZone,
-    });
-    if (problems) {
-      const message = 'the draft is invalid; error.problems lists each food or step to correct';
-      return context.json({ error: { code: 'plan_invalid', message, problems } }, 422);
-    }
+    const plan = await publishDraft(db, { user, request, now: clock.now(), timeZone });
     await realtime.publishProfileChanged(profileId);
     return context.json(plan, 200);
   });

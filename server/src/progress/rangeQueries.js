@@ -8,7 +8,7 @@ import { END_DATE, matchProfileRange, PROFILE_ID, START_DATE } from './placehold
 import { createPracticeQueries } from './practiceQueries.js';
 
 /** A food with its plan fields, for a query that left-joins planFoods to foods. */
-export const PLAN_FOOD_COLUMNS = {
+export const planFoodColumns = {
   foodId: foods.id,
   name: foods.name,
   category: planFoods.category,
@@ -16,7 +16,7 @@ export const PLAN_FOOD_COLUMNS = {
 };
 
 /** Explore and chain foods (false), then safe foods (true), then foods outside the plan (null). */
-export const PLAN_FOOD_ORDER = [sql`${planFoods.category} = 'safe'`, foods.normalizedName];
+export const planFoodOrder = [sql`${planFoods.category} = 'safe'`, foods.normalizedName];
 
 function selectOfferedFoods(db) {
   const offers = selectFoodOffers(db, foods.id);
@@ -40,12 +40,12 @@ function selectOfferedFoods(db) {
     .limit(inlineLimit(1));
 
   return db
-    .select({ ...PLAN_FOOD_COLUMNS, offers: rangeOffers.items })
+    .select({ ...planFoodColumns, offers: rangeOffers.items })
     .from(foods)
     .crossJoinLateral(rangeOffers)
     .leftJoin(planFoods, and(eq(planFoods.foodId, foods.id), eq(planFoods.planId, planIdOnEndDate)))
     .where(eq(foods.profileId, PROFILE_ID))
-    .orderBy(...PLAN_FOOD_ORDER);
+    .orderBy(...planFoodOrder);
 }
 
 export function createRangeQueries(db) {

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { idSchema, levelSchema } from '../common/fields.js';
-import { diaryKindEnum, foodCategoryEnum } from '../db/schema/index.js';
+import { diaryKindEnum } from '../db/schema/index.js';
+import { foodCategorySchema } from '../plans/schemas.js';
 
 export const countSchema = z.int().min(0);
 
@@ -33,6 +34,6 @@ export const diaryAuthorSchema = z.object({
 export const foodReferenceSchema = z.object({ foodId: idSchema, name: z.string() });
 
 export const categorizedFoodSchema = foodReferenceSchema.extend({
-  category: z.enum(foodCategoryEnum.enumValues).nullable().describe('Null outside the plan'),
+  category: foodCategorySchema.nullable().describe('Null outside the plan'),
   targetLevel: levelSchema.nullable(),
 });

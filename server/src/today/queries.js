@@ -16,7 +16,7 @@ import {
   matchMealFoods,
   newestMealFirst,
 } from '../mealLogs/queries.js';
-import { planSelection } from '../plans/queries.js';
+import { planColumns } from '../plans/queries.js';
 
 const MAX_RECENT_FOODS = 12;
 // Bounds the scan for a profile that has fewer than MAX_RECENT_FOODS foods.
@@ -124,7 +124,7 @@ export function createPlanAndSuggestionsQuery(db) {
     .limit(inlineLimit(1));
   const statement = db
     .select({
-      plan: planSelection,
+      plan: planColumns,
       lastPracticeResults: collectLastPracticeResults(db),
       recentFoods: collectRecentFoods(db),
       lastMeals: collectLastMeals(db),

@@ -3,7 +3,15 @@ import { putDiaryEntry } from '../support/diaryFactories.js';
 import { createActiveProfile, createFamilyClient, generateEmail } from '../support/factories.js';
 import { sendMessage } from '../support/messageFactories.js';
 import { createPhoto } from '../support/photoFactories.js';
-import { buildPlanFood, buildStep, createFood, saveDraft } from '../support/recordFactories.js';
+import {
+  buildPlanFood,
+  buildStep,
+  createCompletion,
+  createFood,
+  createMealLog,
+  createProfileWithPlan,
+  saveDraft,
+} from '../support/recordFactories.js';
 import { requestSignInCode, verifySignIn } from '../support/signIn.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -45,6 +53,33 @@ describe.each([undefined, null, ''])('an optional field with the value %j', (val
     expect(draft).toMatchObject({ foods: [{ chainFromFoodId: null }], steps: [{ foodId: null }] });
   });
 
+  it('is no photo, food id or food name in a meal', async () => {
+    const { profile, clinician, family } = await createActiveProfile(server);
+    const food = await createFood(clinician, profile, 'Carrot');
+    const foods = [
+      { foodId: food.id, freeName: value, level: 2 },
+      { foodId: value, freeName: 'Pasta', level: 5 },
+    ];
+
+    const mealLog = await createMealLog(family, profile, { foods, photoId: value });
+
+    expect(mealLog).toMatchObject({
+      foods: [{ name: 'Carrot' }, { name: 'Pasta' }],
+      photoId: null,
+    });
+  });
+
+  it('is no level or note in a completion', async () => {
+    const { profile, family, step } = await createProfileWithPlan(server);
+
+    const completion = await createCompletion(family, profile, step, {
+      levelReached: value,
+      note: value,
+    });
+
+    expect(completion).toMatchObject({ levelReached: null, note: null });
+  });
+
   it('is no photo in a message', async () => {
     const { profile, family } = await createActiveProfile(server);
 
@@ -73,6 +108,7 @@ it.each([undefined, null])('stores diary tags %j as an empty list', async (tags)
 
 it.each([
   ['/meal-logs', { cursor: '', limit: '' }],
+  ['/caseload', { status: '', search: '' }],
   ['/today', { date: '' }],
   ['/week', { endDate: '' }],
   ['/reports/visit', { startDate: '', endDate: '' }],

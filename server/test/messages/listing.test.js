@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { addMember, createActiveProfile, createFamilyClient } from '../support/factories.js';
+import { beginTransaction, waitForBlockedStatements } from '../support/locks.js';
 import { listMessages, sendMessage } from '../support/messageFactories.js';
 import { listAllPages } from '../support/pages.js';
 import { runInParallel, runInSequence } from '../support/responses.js';
@@ -12,22 +12,13 @@ const server = useTestServer();
 /** Holds `messageId` in an open transaction, so that its insert waits after taking a sequence. */
 async function blockMessageInsert(messageId) {
   const { profile } = await createActiveProfile(server);
-  const connection = await server.db.$client.connect();
-  onTestFinished(() => connection.release(true));
-  await connection.query('begin');
+  const connection = await beginTransaction(server);
   await connection.query(
     `insert into messages (id, profile_id, sender_role, body, recorded_at, sent_at)
      values ($1, $2, 'family', '', now(), now())`,
     [messageId, profile.id],
   );
   return () => connection.query('rollback');
-}
-
-async function countLockWaits() {
-  const { rowCount } = await server.db.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount;
 }
 
 describe('GET /messages', () => {
@@ -81,9 +72,9 @@ describe('GET /messages', () => {
     const id = randomUUID();
     const unblockInsert = await blockMessageInsert(id);
     const slowSend = sendMessage(family, profile, { id });
-    await expect.poll(countLockWaits).toBe(1);
+    await waitForBlockedStatements(server, 1);
     const laterSend = sendMessage(clinician, profile);
-    await expect.poll(countLockWaits).toBe(2);
+    await waitForBlockedStatements(server, 2);
 
     const messages = await listMessages(clinician, profile);
     await Promise.all([unblockInsert(), slowSend, laterSend]);

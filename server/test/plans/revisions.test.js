@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { addClinician, createInvitedProfile } from '../support/factories.js';
+import { beginTransaction, waitForBlockedStatements } from '../support/locks.js';
 import {
   buildDraft,
   buildStep,
@@ -101,6 +102,19 @@ describe('publishing', () => {
       { version: 2, status: 'active' },
       { version: 1, status: 'superseded' },
     ]);
+  });
+
+  it('returns 403 when the profile is archived after the access check', async () => {
+    const { profile, clinician } = await createCareTeam();
+    const { revision } = await saveDraft(clinician, profile);
+    const connection = await beginTransaction(server);
+    await connection.query("update profiles set status = 'archived' where id = $1", [profile.id]);
+
+    const response = clinician.post('/plans/publish', { profileId: profile.id, revision });
+    await waitForBlockedStatements(server, 1);
+    await connection.query('commit');
+
+    expect(getFailure(await response)).toEqual([403, 'profile_archived']);
   });
 
   it('returns 409 when no draft is saved', async () => {
