@@ -3,12 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { createApiClient } from '../../server/test/support/apiClient.js';
 import { createActiveProfile, createSessionClient } from '../../server/test/support/factories.js';
 import {
-  buildPlanFood,
-  buildPracticeStep,
-  createFood,
   createMealLog,
+  createProfileWithPlan,
   listMealLogs,
-  publishPlan,
 } from '../../server/test/support/recordFactories.js';
 import { logMeal } from '../support/familyActions.js';
 import { abortRequests } from '../support/faults.js';
@@ -79,16 +76,13 @@ test("the next user of a phone gets none of the previous user's data", async ({
   server,
   openApp,
 }) => {
-  const { profile, clinician, family } = await createActiveProfile(server, { displayName: 'Milo' });
-  const food = await createFood(clinician, profile, 'Mango');
-  await publishPlan(clinician, profile, {
-    foods: [buildPlanFood(food)],
-    steps: [buildPracticeStep(food)],
+  const { profile, clinician, family } = await createProfileWithPlan(server, {
+    displayName: 'Milo',
   });
   const { family: nextFamily } = await createActiveProfile(server, { displayName: 'Ada' });
   const page = await openApp(family.user);
   await abortRequests(page, '/meal-logs');
-  await logMeal(page, { Mango: 'Tasted' });
+  await logMeal(page, { Carrot: 'Tasted' });
 
   await openSettings(page, 'Sign out', 'Discard and sign out');
   await page.getByLabel('Email', { exact: true }).waitFor();
@@ -96,7 +90,7 @@ test("the next user of a phone gets none of the previous user's data", async ({
   await signIn(page, server, nextFamily.user.email);
 
   await expect(page.getByText('Your care team is preparing your plan')).toBeVisible();
-  await expect(page.getByText(/Milo|Mango|Pending/)).toHaveCount(0);
+  await expect(page.getByText(/Milo|Carrot|Pending/)).toHaveCount(0);
   expect(await readDeviceStorage(page)).not.toContain(family.user.id);
   expect(await readDeviceStorage(page)).not.toContain(family.user.email);
   expect(await listMealLogs(clinician, profile)).toEqual([]);

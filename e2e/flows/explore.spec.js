@@ -2,9 +2,7 @@ import { buildProviders } from '../../server/dev/seed/providers.js';
 import { importProviders } from '../../server/src/providers/importProviders.js';
 import { importExploreContent, signInAsVisitor } from '../support/exploreActions.js';
 import { expect, test } from '../support/fixtures.js';
-
-/** Longer than the throttle interval of the persisted cache. */
-const CACHE_SAVE_DELAY_MS = 2000;
+import { readPersistedCache } from '../support/persistedCache.js';
 
 test(
   'an account with no profile opens on Explore, with no route to Today, Messages or Week',
@@ -34,7 +32,7 @@ test('an unread article opens after an offline restart', async ({ server, openAp
   await signInAsVisitor(page, server);
   const articleRow = page.getByRole('button', { name: 'What care for ARFID can look like' });
   await articleRow.waitFor();
-  await page.clock.runFor(CACHE_SAVE_DELAY_MS);
+  await expect.poll(() => readPersistedCache(page)).toContain('What care for ARFID can look like');
   await page.context().setOffline(true);
 
   await page.reload();

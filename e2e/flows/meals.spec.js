@@ -1,23 +1,9 @@
-import { createActiveProfile } from '../../server/test/support/factories.js';
-import {
-  buildPlanFood,
-  createFood,
-  listMealLogs,
-  publishPlan,
-} from '../../server/test/support/recordFactories.js';
+import { createProfileWithFoods, listMealLogs } from '../../server/test/support/recordFactories.js';
 import { selectFoodLevel } from '../support/familyActions.js';
 import { expect, test } from '../support/fixtures.js';
 
-async function createProfileWithTwoFoods(server) {
-  const { profile, clinician, family } = await createActiveProfile(server);
-  const carrot = await createFood(clinician, profile, 'Carrot');
-  const pasta = await createFood(clinician, profile, 'Pasta');
-  await publishPlan(clinician, profile, { foods: [buildPlanFood(carrot), buildPlanFood(pasta)] });
-  return { profile, family };
-}
-
 test('a two-food meal is logged in seven taps without typing', async ({ server, openApp }) => {
-  const { profile, family } = await createProfileWithTwoFoods(server);
+  const { profile, family } = await createProfileWithFoods(server, ['Carrot', 'Pasta']);
   const page = await openApp(family.user);
 
   await page.getByRole('button', { name: 'Log meal' }).click();
@@ -46,7 +32,7 @@ test(
   'the meal form has no quantity or calorie input',
   { tag: '@acceptance' },
   async ({ server, openApp }) => {
-    const { family } = await createProfileWithTwoFoods(server);
+    const { family } = await createProfileWithFoods(server, ['Carrot', 'Pasta']);
     const page = await openApp(family.user);
 
     await page.getByRole('button', { name: 'Log meal' }).click();

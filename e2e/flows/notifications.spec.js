@@ -1,5 +1,6 @@
 import { createActiveProfile } from '../../server/test/support/factories.js';
 import { expect, test } from '../support/fixtures.js';
+import { openMessagesTab, sendMessage } from '../support/messageActions.js';
 
 function listPresentedNotifications(page) {
   return page.evaluate(() => window.pushService.state.presentedNotifications);
@@ -11,16 +12,15 @@ test(
   async ({ server, openApp }) => {
     const { profile, clinician, family } = await createActiveProfile(server);
     const familyPage = await openApp(family.user);
-    await familyPage.getByRole('tab', { name: 'Messages' }).click();
+    await openMessagesTab(familyPage);
     await familyPage.getByRole('button', { name: 'Turn on' }).click();
     await familyPage.getByRole('tab', { name: 'Today' }).click();
     const clinicianPage = await openApp(clinician.user);
-    await clinicianPage.getByRole('tab', { name: 'Messages' }).click();
+    await openMessagesTab(clinicianPage);
     await clinicianPage.getByRole('button', { name: /Milo/ }).click();
     const notification = { profileId: profile.id };
 
-    await clinicianPage.getByLabel('Message the family').fill('How did the carrots go?');
-    await clinicianPage.getByRole('button', { name: 'Send', exact: true }).click();
+    await sendMessage(clinicianPage, 'How did the carrots go?');
 
     await expect.poll(() => listPresentedNotifications(familyPage)).toEqual([notification]);
     await expect(familyPage.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();

@@ -3,12 +3,18 @@ import {
   createActiveProfile,
   createClinicianClient,
 } from '../../server/test/support/factories.js';
-import { buildMessage } from '../../server/test/support/messageFactories.js';
+import { sendMessage } from '../../server/test/support/messageFactories.js';
 import {
   createCompletion,
   createProfileWithPlan,
 } from '../../server/test/support/recordFactories.js';
-import { openPatient, removePerson, selectPatientAction } from '../support/clinicianActions.js';
+import {
+  addPatient,
+  issueInviteCode,
+  openPatient,
+  removePerson,
+  selectPatientAction,
+} from '../support/clinicianActions.js';
 import { submitInviteCode } from '../support/familyActions.js';
 import { expect, test } from '../support/fixtures.js';
 import { readPersistedCache } from '../support/persistedCache.js';
@@ -24,13 +30,8 @@ test(
   async ({ server, openApp }) => {
     const clinician = await createClinicianClient(server);
     const clinicianPage = await openApp(clinician.user);
-    await clinicianPage.getByRole('button', { name: 'Add patient' }).click();
-    await clinicianPage.getByLabel('Name').fill('Noor');
-    await clinicianPage.getByRole('radio', { name: 'Child' }).click();
-    await clinicianPage.getByRole('button', { name: 'Create patient' }).click();
-    await clinicianPage.getByRole('button', { name: 'Share an invite code' }).click();
-    await clinicianPage.getByRole('button', { name: 'Create a code' }).click();
-    const code = await clinicianPage.getByText(/^\w{4}-\w{4}$/).textContent();
+    await addPatient(clinicianPage, 'Noor');
+    const code = await issueInviteCode(clinicianPage);
     const familyPage = await openApp({ email: 'caregiver@example.org' });
 
     await submitInviteCode(familyPage, code, 'For someone I care for');
@@ -134,7 +135,7 @@ test('the open caseload counts a new message', async ({ server, openApp }) => {
   const page = await openApp(clinician.user);
   await page.getByText('No active plan').waitFor();
 
-  await family.post('/messages', buildMessage(profile));
+  await sendMessage(family, profile);
 
   await expect(page.getByRole('button', { name: /^Milo, Child, 1 unread/ })).toBeVisible();
 });
@@ -145,7 +146,7 @@ test("the open patient's message button counts a new message", async ({ server, 
   await openPatient(page, 'Milo');
   await page.getByText('Child · no plan yet').waitFor();
 
-  await family.post('/messages', buildMessage(profile));
+  await sendMessage(family, profile);
 
   await expect(page.getByRole('button', { name: 'Messages, 1 unread' })).toBeVisible();
 });

@@ -9,7 +9,7 @@ import {
   getToday,
   saveDraft,
 } from '../../server/test/support/recordFactories.js';
-import { openPatient } from '../support/clinicianActions.js';
+import { addPatient, issueInviteCode, openPatient } from '../support/clinicianActions.js';
 import { submitInviteCode } from '../support/familyActions.js';
 import { abortRequests } from '../support/faults.js';
 import { expect, test } from '../support/fixtures.js';
@@ -78,10 +78,7 @@ test(
     const clinician = await createClinicianClient(server);
     const page = await openApp(clinician.user);
 
-    await pressButton(page, 'Add patient');
-    await page.getByLabel('Name').fill('Noor');
-    await page.getByRole('radio', { name: 'Child' }).click();
-    await pressButton(page, 'Create patient');
+    await addPatient(page, 'Noor');
     await pressButton(page, 'Write the first plan');
     await addSafeFood(page, 'Crackers');
     await addChainFood(page, 'Veggie straws', 'Crackers');
@@ -94,9 +91,7 @@ test(
     });
     const publishResponse = page.waitForResponse('**/plans/publish');
     await publishDraft(page);
-    await pressButton(page, 'Share an invite code');
-    await pressButton(page, 'Create a code');
-    const code = await page.getByText(/^\w{4}-\w{4}$/).textContent();
+    const code = await issueInviteCode(page);
     const familyPage = await openApp({ email: 'caregiver@example.org' });
     await submitInviteCode(familyPage, code, 'For someone I care for');
 

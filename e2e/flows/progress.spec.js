@@ -1,11 +1,5 @@
 import { completeStep, createPatient } from '../../server/test/support/progressFactories.js';
-import { createActiveProfile } from '../../server/test/support/factories.js';
-import {
-  buildPlanFood,
-  createFood,
-  listMealLogs,
-  publishPlan,
-} from '../../server/test/support/recordFactories.js';
+import { createProfileWithFoods, listMealLogs } from '../../server/test/support/recordFactories.js';
 import { logMeal } from '../support/familyActions.js';
 import { expect, test } from '../support/fixtures.js';
 import { openPatientTab, openWeek } from '../support/progressActions.js';
@@ -15,10 +9,7 @@ const MAX_DELIVERY_TIME_MS = 10_000;
 
 /** Opens Today on the family's phone, and the patient's empty Logs on the clinician's. */
 async function openTodayAndLogs(server, openApp) {
-  const { profile, clinician, family } = await createActiveProfile(server);
-  const carrot = await createFood(clinician, profile, 'Carrot');
-  const pasta = await createFood(clinician, profile, 'Pasta');
-  await publishPlan(clinician, profile, { foods: [buildPlanFood(carrot), buildPlanFood(pasta)] });
+  const { profile, clinician, family } = await createProfileWithFoods(server, ['Carrot', 'Pasta']);
   const familyPage = await openApp(family.user);
   await familyPage.getByRole('heading', { name: 'Logged today' }).waitFor();
   const clinicianPage = await openApp(clinician.user);

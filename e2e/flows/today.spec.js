@@ -8,6 +8,7 @@ import {
   publishPlan,
 } from '../../server/test/support/recordFactories.js';
 import { expect, test } from '../support/fixtures.js';
+import { readPersistedCache } from '../support/persistedCache.js';
 
 test(
   'a Monday and Wednesday step is listed on Wednesday and not on Thursday',
@@ -34,9 +35,8 @@ test(
 test('Today opens from the cache after an offline restart', async ({ server, openApp }) => {
   const { family } = await createProfileWithPlan(server);
   const page = await openApp(family.user);
-  await page.getByText('Build a tower').waitFor();
+  await expect.poll(() => readPersistedCache(page)).toContain('Build a tower');
   await page.context().setOffline(true);
-  await page.clock.runFor('00:02'); // The cache is written at most once a second.
 
   await page.reload();
 

@@ -14,3 +14,18 @@ export async function removePerson(page, name) {
   await page.getByRole('button', { name: `Remove ${name}` }).click();
   await page.getByRole('button', { name: 'Remove access' }).click();
 }
+
+/** Creates a child's profile from the caseload, which opens its patient detail. */
+export async function addPatient(page, displayName) {
+  await page.getByRole('button', { name: 'Add patient' }).click();
+  await page.getByLabel('Name').fill(displayName);
+  await page.getByRole('radio', { name: 'Child' }).click();
+  await page.getByRole('button', { name: 'Create patient' }).click();
+}
+
+/** Creates an invite from the detail of a patient without members, and returns its code. */
+export async function issueInviteCode(page) {
+  await page.getByRole('button', { name: 'Share an invite code' }).click();
+  await page.getByRole('button', { name: 'Create a code' }).click();
+  return page.getByText(/^\w{4}-\w{4}$/).textContent();
+}

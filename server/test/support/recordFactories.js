@@ -74,6 +74,14 @@ export async function createProfileWithPlan(server, profileOverrides) {
   return { profile, clinician, family, ...(await publishPracticePlan(clinician, profile)) };
 }
 
+/** Returns createActiveProfile's result, with a plan that has `foodNames` and no step. */
+export async function createProfileWithFoods(server, foodNames) {
+  const { profile, clinician, family } = await createActiveProfile(server);
+  const foods = await Promise.all(foodNames.map((name) => createFood(clinician, profile, name)));
+  await publishPlan(clinician, profile, { foods: foods.map((food) => buildPlanFood(food)) });
+  return { profile, clinician, family };
+}
+
 export function buildMealLog(profile, overrides) {
   return {
     ...DEFAULT_ENTRY_FIELDS,
