@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../constants/theme';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { AppText } from './AppText';
+import { EmergencyNotice } from './EmergencyNotice';
 import { Tag } from './Tag';
 
 export function ScreenFooter({ actions, onHeightChange }) {
@@ -33,9 +33,7 @@ export function ScreenFooter({ actions, onHeightChange }) {
           <Tag icon="cloud-off" tone="neutral" label={t('common.offline')} style={styles.offline} />
         )}
         {hasActions && <View style={styles.actions}>{actions}</View>}
-        <AppText variant="caption" align="center" maxFontSizeMultiplier={1.3}>
-          {t('common.emergencyNotice')}
-        </AppText>
+        <EmergencyNotice />
       </View>
     </KeyboardStickyView>
   );

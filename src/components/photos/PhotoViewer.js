@@ -5,6 +5,7 @@ import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../constants/theme';
+import { EmergencyNotice } from '../EmergencyNotice';
 import { IconButton } from '../IconButton';
 import { ModalPortal } from '../ModalPortal';
 import { PhotoImage } from './PhotoImage';
@@ -28,6 +29,10 @@ export function PhotoViewer({ photoId, isVisible, onDismiss }) {
           <ZoomView>
             <PhotoImage photoId={photoId} size="full" style={styles.fill} />
           </ZoomView>
+          <EmergencyNotice
+            color={colors.textInverse}
+            style={[styles.notice, { marginBottom: insets.bottom }]}
+          />
           <IconButton
             icon="close"
             label={t('common.close')}
@@ -45,5 +50,6 @@ const styles = StyleSheet.create({
   // On iOS, Paper's inner surface layer fills a `height`, but collapses to zero under `flex`.
   surface: { height: '100%', backgroundColor: colors.text },
   fill: { flex: 1, backgroundColor: colors.text },
+  notice: { padding: spacing.sm },
   close: { position: 'absolute', left: spacing.lg },
 });
