@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, renderAsync, screen } from '@testing-library/react-native';
 
 import { SyncStatusTag } from '../../src/components/outbox/SyncStatusTag';
@@ -12,4 +13,13 @@ it.each([
   await act(async () => jest.advanceTimersByTime(elapsedMs));
 
   expect(screen.queryAllByText('Pending')).toHaveLength(expectedCount);
+});
+
+it('keeps the tag of a record that is still pending after a reconnect', async () => {
+  onlineManager.setOnline(false);
+  await renderAsync(<SyncStatusTag syncStatus="pending" />);
+
+  await act(async () => onlineManager.setOnline(true));
+
+  expect(screen.getByText('Pending')).toBeOnTheScreen();
 });

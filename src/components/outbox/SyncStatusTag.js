@@ -12,14 +12,14 @@ const PENDING_DELAY_MS = 2000;
 function PendingTag() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [isDelayElapsed, setIsDelayElapsed] = useState(false);
+  const [isVisible, setIsVisible] = useState(!isOnline);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsDelayElapsed(true), PENDING_DELAY_MS);
+    const timer = setTimeout(() => setIsVisible(true), PENDING_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 
-  if (isOnline && !isDelayElapsed) {
+  if (!isVisible) {
     return null;
   }
   return <Tag icon="cloud-off" label={t('outbox.pending')} tone="warning" style={styles.tag} />;
