@@ -9,7 +9,6 @@ const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 export function BrowserDateTimePicker({
   mode,
   value,
-  minimumDate,
   maximumDate,
   accessibilityLabel,
   onValueChange,
@@ -28,7 +27,6 @@ export function BrowserDateTimePicker({
       type={mode}
       aria-label={accessibilityLabel}
       defaultValue={format(value, inputFormat)}
-      min={minimumDate && format(minimumDate, inputFormat)}
       max={maximumDate && format(maximumDate, inputFormat)}
       style={inputStyle}
       onChange={handleChange}

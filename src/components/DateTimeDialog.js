@@ -11,19 +11,11 @@ import { Button } from './Button';
  * The system picker for a `mode` of `date` or `time`, open while mounted. Android's picker is a
  * dialog of its own; the iOS one is a view, so it gets a sheet and a confirm button.
  */
-export function DateTimeDialog({
-  title,
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-  onConfirm,
-  onDismiss,
-}) {
+export function DateTimeDialog({ title, mode, value, maximumDate, onConfirm, onDismiss }) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const [selectedValue, setSelectedValue] = useState(value);
-  const pickerProps = { mode, minimumDate, maximumDate, value: selectedValue };
+  const pickerProps = { mode, maximumDate, value: selectedValue };
 
   if (Platform.OS === 'android') {
     return <AndroidDateTimeDialog {...pickerProps} onConfirm={onConfirm} onDismiss={onDismiss} />;

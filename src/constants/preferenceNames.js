@@ -1,3 +1,9 @@
+export const APP_LOCK_PREFERENCE = 'isAppLockEnabled';
+export const HAS_PUSH_TOKEN_PREFERENCE = 'hasPushToken';
+export const NOTIFICATION_PROMPT_PREFERENCE = 'isNotificationPromptAnswered';
+export const NOTIFICATION_SETTINGS_PREFERENCE = 'notificationSettings';
+export const SELECTED_PROFILE_PREFERENCE = 'selectedProfileId';
+
 /** `{ body, photoId }` by profile id. */
 export const MESSAGE_DRAFTS_PREFERENCE = 'messageDrafts';
 

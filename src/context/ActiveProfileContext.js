@@ -1,5 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
 
+import { SELECTED_PROFILE_PREFERENCE } from '../constants/preferenceNames';
 import { useMe } from '../hooks/account/useAccount';
 import { usePreference } from '../hooks/usePreference';
 import { useTimeZoneSync } from '../hooks/useTimeZoneSync';
@@ -9,7 +10,7 @@ const ActiveProfileContext = createContext(null);
 
 export function ActiveProfileProvider({ children }) {
   const { data: me } = useMe();
-  const [selectedProfileId, setSelectedProfileId] = usePreference('selectedProfileId');
+  const [selectedProfileId, setSelectedProfileId] = usePreference(SELECTED_PROFILE_PREFERENCE);
   useTimeZoneSync();
 
   const value = useMemo(() => {

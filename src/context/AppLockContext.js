@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { APP_LOCK_PREFERENCE } from '../constants/preferenceNames';
 import { useLocalAuthentication } from '../hooks/account/useLocalAuthentication';
 import { usePreference } from '../hooks/usePreference';
 import { getNextLockState, LOCKED_STATE, UNLOCKED_STATE } from '../utils/account/appLockState';
@@ -11,7 +12,7 @@ const AppLockContext = createContext(null);
 export function AppLockProvider({ children }) {
   const { status: sessionStatus, user } = useSession();
   const { hasPasscode, authenticateUser } = useLocalAuthentication();
-  const [preference, setPreference] = usePreference('isAppLockEnabled');
+  const [preference, setPreference] = usePreference(APP_LOCK_PREFERENCE);
   const [{ status }, setLockState] = useState(LOCKED_STATE);
   const isEnabled = hasPasscode && (preference ?? user?.role === 'clinician');
 

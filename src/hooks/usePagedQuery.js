@@ -1,7 +1,13 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
+import { groupByDate } from '../utils/calendarDates';
+
 export function selectItems({ pages }) {
   return pages.flatMap((page) => page.items);
+}
+
+export function selectDateGroups(data) {
+  return groupByDate(selectItems(data));
 }
 
 export function selectPages({ pages }) {

@@ -18,3 +18,9 @@ export function shiftDate(date, dayCount) {
 export function listEntryDates(currentDate) {
   return Array.from({ length: ENTRY_WINDOW_DAYS }, (_, index) => shiftDate(currentDate, -index));
 }
+
+/** Returns `{ date, items }` for each `date` among `items`, in order of first occurrence. */
+export function groupByDate(items) {
+  const dates = [...new Set(items.map((item) => item.date))];
+  return dates.map((date) => ({ date, items: items.filter((item) => item.date === date) }));
+}

@@ -3,14 +3,10 @@ import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
+import { setISODay } from 'date-fns/setISODay';
 import { t } from 'i18next';
 
 // Each `date` parameter is an ISO 8601 string: a calendar date or a timestamp.
-
-/** "Wednesday, January 13" */
-export function formatFullDate(date) {
-  return format(parseISO(date), 'EEEE, MMMM d');
-}
 
 /** "January 13" */
 export function formatMonthDay(date) {
@@ -22,11 +18,16 @@ export function formatShortMonthDay(date) {
   return format(parseISO(date), 'MMM d');
 }
 
-const WEEKDAY_PATTERNS = { long: 'EEEE', short: 'EEE', narrow: 'EEEEEE' };
+const WEEKDAY_PATTERNS = { long: 'EEEE', short: 'EEE', narrow: 'EEEEEE', initial: 'EEEEE' };
 
-/** "Wednesday", "Wed" or "We", for a `width` of `long`, `short` or `narrow`. */
+/** "Wednesday", "Wed", "We" or "W", for a `width` of `long`, `short`, `narrow` or `initial`. */
 export function formatWeekday(date, width = 'long') {
   return format(parseISO(date), WEEKDAY_PATTERNS[width]);
+}
+
+/** Like `formatWeekday`, for an ISO `weekday`: Monday is 1. */
+export function formatIsoWeekday(weekday, width) {
+  return format(setISODay(new Date(), weekday), WEEKDAY_PATTERNS[width]);
 }
 
 /** "January 13", with the year unless it is the current one. */
@@ -36,7 +37,7 @@ export function formatCalendarDate(date) {
 }
 
 /** "Wednesday, January 13", with the year unless it is the current one. */
-export function formatDayHeading(date) {
+export function formatFullDate(date) {
   return `${formatWeekday(date)}, ${formatCalendarDate(date)}`;
 }
 
@@ -67,7 +68,7 @@ export function formatRelativeDate(date, currentDate) {
     return t('common.yesterday');
   }
   if (dayCount > 1 && dayCount < 7) {
-    return format(day, 'EEEE');
+    return formatWeekday(date);
   }
   return format(day, day.getFullYear() === today.getFullYear() ? 'MMMM d' : 'MMMM d, yyyy');
 }

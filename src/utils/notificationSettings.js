@@ -3,8 +3,6 @@ import { t } from 'i18next';
 
 import { formatTime } from './dateLabels';
 
-export const NOTIFICATION_SETTINGS_PREFERENCE = 'notificationSettings';
-
 const DEFAULT_SETTINGS = {
   messages: { isEnabled: true },
   steps: { isEnabled: false, hour: 17, minute: 0 },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
+import { describeDoneCompletion } from '../../utils/entries/labels';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { IconCircle } from '../IconCircle';
@@ -20,9 +21,7 @@ export function CompletionRow({ completion, onPress }) {
     if (state === 'skipped') {
       return t(`history.skipped.${user.role}`);
     }
-    return levelReached === null
-      ? t('today.done')
-      : t('today.doneAtLevel', { level: t(`levels.inline.${levelReached}`) });
+    return describeDoneCompletion(completion);
   }
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
 import { listEntryDates, shiftDate } from '../../utils/calendarDates';
-import { formatDayHeading, formatRelativeDate } from '../../utils/dateLabels';
+import { formatFullDate, formatRelativeDate } from '../../utils/dateLabels';
 import { findStepOfSeries } from '../../utils/entries/planSteps';
 import { hasEntries } from '../../utils/progress/history';
 import { Card } from '../Card';
@@ -22,7 +22,7 @@ export function FamilyDayCard({ day, plan, currentDate }) {
   const isYesterday = date === shiftDate(currentDate, -1);
   const isInEntryWindow = listEntryDates(currentDate).includes(date);
   const title =
-    isToday || isYesterday ? formatRelativeDate(date, currentDate) : formatDayHeading(date);
+    isToday || isYesterday ? formatRelativeDate(date, currentDate) : formatFullDate(date);
 
   function openDay() {
     navigation.navigate('EarlierDay', { date });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { formatDayHeading } from '../../utils/dateLabels';
+import { formatFullDate } from '../../utils/dateLabels';
 import { listUnrecordedPractice } from '../../utils/progress/history';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../Card';
@@ -26,7 +26,7 @@ export function PatientDayCard({ profileId, day }) {
 
   return (
     <Card>
-      <SectionHeader title={formatDayHeading(day.date)} />
+      <SectionHeader title={formatFullDate(day.date)} />
       <DayEntryList day={day} getPracticePressHandler={getPracticePressHandler}>
         {listUnrecordedPractice(day).map(({ seriesId, title, foodName }) => (
           <ListRow

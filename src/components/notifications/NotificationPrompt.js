@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { NOTIFICATION_PROMPT_PREFERENCE } from '../../constants/preferenceNames';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
 import { usePreference } from '../../hooks/usePreference';
@@ -13,7 +14,7 @@ import { IconText } from '../IconText';
 export function NotificationPrompt() {
   const { t } = useTranslation();
   const { permission, updateSetting } = useNotificationSettings();
-  const [isAnswered, setIsAnswered] = usePreference('isNotificationPromptAnswered');
+  const [isAnswered, setIsAnswered] = usePreference(NOTIFICATION_PROMPT_PREFERENCE);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   function dismissPrompt() {

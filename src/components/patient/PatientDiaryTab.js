@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDiaryEntries } from '../../hooks/entries/useDiary';
-import { formatDayHeading } from '../../utils/dateLabels';
+import { formatFullDate } from '../../utils/dateLabels';
 import { getAuthorLabel } from '../../utils/entries/authorLabels';
-import { groupEntriesByDate } from '../../utils/entries/diary';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../Card';
 import { DiaryEntryRow } from '../diary/DiaryEntryRow';
@@ -17,9 +16,9 @@ function DiaryDayCard({ day, members }) {
 
   return (
     <Card>
-      <SectionHeader title={formatDayHeading(day.date)} />
+      <SectionHeader title={formatFullDate(day.date)} />
       <DividedList>
-        {day.entries.map((entry) => (
+        {day.items.map((entry) => (
           <DiaryEntryRow
             key={entry.id}
             entry={entry}
@@ -37,13 +36,12 @@ function DiaryDayCard({ day, members }) {
 export function PatientDiaryTab({ profile }) {
   const { t } = useTranslation();
   const query = useDiaryEntries(profile.id);
-  const entries = query.data?.pages.flatMap((page) => page.items) ?? [];
 
   return (
     <ScreenList
       tabIndex={0}
       query={query}
-      data={groupEntriesByDate(entries)}
+      data={query.data}
       keyExtractor={(day) => day.date}
       renderItem={({ item: day }) => <DiaryDayCard day={day} members={profile.members} />}
       errorTitle={t('diary.loadError')}

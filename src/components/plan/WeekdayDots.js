@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { WEEKDAYS } from '../../constants/plans';
 import { colors, radii, spacing } from '../../constants/theme';
-import { formatIsoWeekday, formatWeekdays } from '../../utils/plan/labels';
+import { formatIsoWeekday } from '../../utils/dateLabels';
+import { formatWeekdays } from '../../utils/plan/labels';
 import { AppText } from '../AppText';
 
 export function WeekdayDots({ weekdays }) {

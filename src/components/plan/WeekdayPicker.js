@@ -3,7 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { WEEKDAYS } from '../../constants/plans';
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../constants/theme';
 import { playSelectionHaptic } from '../../services/haptics';
-import { formatIsoWeekday } from '../../utils/plan/labels';
+import { formatIsoWeekday } from '../../utils/dateLabels';
 import { Touchable } from '../Touchable';
 import { WeekdayDot } from './WeekdayDots';
 

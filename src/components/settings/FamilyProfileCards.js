@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { useSession } from '../../context/SessionContext';
+import { getReplyHoursLabel } from '../../utils/messages/labels';
 import { Avatar, getProfileTone } from '../Avatar';
 import { Banner } from '../Banner';
 import { Icon } from '../Icon';
@@ -19,7 +20,6 @@ export function FamilyProfileCards() {
   const { profile, profiles, selectProfile } = useActiveProfile();
   const otherProfiles = profiles.filter(({ id }) => id !== profile.id);
   const otherMembers = profile.members.filter(({ id }) => id !== user.id);
-  const { name: clinicName, replyHours } = profile.clinic;
 
   return (
     <>
@@ -57,8 +57,8 @@ export function FamilyProfileCards() {
         <ListRow
           icon="apartment"
           tone="neutral"
-          title={clinicName}
-          subtitle={replyHours && t('messages.replyHours', { replyHours })}
+          title={profile.clinic.name}
+          subtitle={getReplyHoursLabel(profile.clinic)}
         />
       </SettingsCard>
       {otherMembers.length > 0 && (

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { describeDoneCompletion } from '../../utils/entries/labels';
 import { joinDetails } from '../../utils/text';
 import { LevelRing } from '../LevelRing';
 import { Chevron, ListRow } from '../ListRow';
@@ -15,10 +16,7 @@ function describeProgress(completion, lastResult) {
   if (completion.state === 'skipped') {
     return t('today.skipped');
   }
-  if (completion.levelReached === null) {
-    return t('today.done');
-  }
-  return t('today.doneAtLevel', { level: t(`levels.inline.${completion.levelReached}`) });
+  return describeDoneCompletion(completion);
 }
 
 export function PracticeStepRow({ step, completion, lastResult, onPress }) {

@@ -4,22 +4,17 @@ import { exportAccountData, listProfileViews } from '../../api/privacy';
 import { useServices } from '../../context/ServicesContext';
 import { useApiClient } from '../../context/SessionContext';
 import { getProfileQueryKey } from '../../services/cache/queryKeys';
-import { groupViewsByDate } from '../../utils/account/profileViews';
 import { getDeviceDate } from '../../utils/deviceTime';
-import { usePagedQuery } from '../usePagedQuery';
+import { selectDateGroups, usePagedQuery } from '../usePagedQuery';
 
-function selectViewGroups({ pages }) {
-  return groupViewsByDate(pages.flatMap((page) => page.items));
-}
-
-/** The infinite query whose `data` lists `{ date, views }`, newest first. */
+/** The infinite query whose `data` lists `{ date, items }`, newest first. */
 export function useProfileViews(profileId) {
   const client = useApiClient();
 
   return usePagedQuery({
     queryKey: getProfileQueryKey(profileId, 'views'),
     fetchPage: (cursor) => listProfileViews(client, { profileId, cursor }),
-    select: selectViewGroups,
+    select: selectDateGroups,
     // No socket event reports a view.
     staleTime: 0,
   });

@@ -1,20 +1,18 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
 import { listDiaryEntries } from '../../api/diary';
 import { useActiveProfile } from '../../context/ActiveProfileContext';
 import { useApiClient } from '../../context/SessionContext';
 import { getProfileQueryKey } from '../../services/cache/queryKeys';
 import { getDiaryKind } from '../../utils/entries/diary';
 import { useRecordActions } from '../outbox/useRecordActions';
+import { selectDateGroups, usePagedQuery } from '../usePagedQuery';
 
-/** The infinite query of GET /diary, which has every author's entries for the care team. */
+/** The infinite query whose `data` lists `{ date, items }`: for the care team, every author's. */
 export function useDiaryEntries(profileId) {
   const client = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: getProfileQueryKey(profileId, 'diary'),
-    queryFn: ({ pageParam: cursor }) => listDiaryEntries(client, { profileId, cursor }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (cursor) => listDiaryEntries(client, { profileId, cursor }),
+    select: selectDateGroups,
   });
 }
 

@@ -1,11 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { NOTIFICATION_SETTINGS_PREFERENCE } from '../../constants/preferenceNames';
 import { useServices } from '../../context/ServicesContext';
-import {
-  NOTIFICATION_SETTINGS_PREFERENCE,
-  resolveSettings,
-} from '../../utils/notificationSettings';
+import { resolveSettings } from '../../utils/notificationSettings';
 import { usePreference } from '../usePreference';
 
 const PERMISSION_QUERY_KEY = ['notificationPermission'];

@@ -11,7 +11,7 @@ import { DayPlan } from '../../components/today/DayPlan';
 import { DayStepRow } from '../../components/today/DayStepRow';
 import { SafetyNote } from '../../components/today/SafetyNote';
 import { useDraftState, usePlanDraft } from '../../context/PlanDraftContext';
-import { formatIsoWeekday } from '../../utils/plan/labels';
+import { formatIsoWeekday } from '../../utils/dateLabels';
 
 export function PlanPreviewScreen() {
   const { t } = useTranslation();

@@ -12,12 +12,12 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
+import { HAS_PUSH_TOKEN_PREFERENCE } from '../../constants/preferenceNames';
 import { spacing } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
 import { usePreference } from '../../hooks/usePreference';
-import { HAS_PUSH_TOKEN_PREFERENCE } from '../../services/notifications/pushRegistration';
 
 const REMINDERS = [
   { kind: 'steps', icon: 'today', tone: 'primary' },

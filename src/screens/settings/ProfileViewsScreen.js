@@ -22,7 +22,7 @@ export function ProfileViewsScreen({ navigation }) {
         data={viewsQuery.data}
         errorTitle={t('settings.views.loadError')}
         keyExtractor={({ date }) => date}
-        renderItem={({ item }) => <ProfileViewsCard date={item.date} views={item.views} />}
+        renderItem={({ item: day }) => <ProfileViewsCard date={day.date} views={day.items} />}
         ListHeaderComponent={
           <Banner
             tone="primary"

@@ -1,11 +1,10 @@
 import { deletePushToken, getPushConfig, registerPushToken } from '../../api/push';
-import { createMutex } from '../../utils/mutex';
 import {
+  HAS_PUSH_TOKEN_PREFERENCE,
   NOTIFICATION_SETTINGS_PREFERENCE,
-  resolveSettings,
-} from '../../utils/notificationSettings';
-
-export const HAS_PUSH_TOKEN_PREFERENCE = 'hasPushToken';
+} from '../../constants/preferenceNames';
+import { createMutex } from '../../utils/mutex';
+import { resolveSettings } from '../../utils/notificationSettings';
 
 /** Keeps the session's device token on the server exactly while the gateway should use it. */
 export function createPushRegistration({ client, preferences, push }) {

@@ -20,16 +20,6 @@ export function formatTags(tags) {
   return tags.map((tag, index) => (index === 0 ? tag : tag.toLowerCase())).join(', ');
 }
 
-/** Returns `[{ date, entries }]`, in order of first occurrence. */
-export function groupEntriesByDate(entries) {
-  const daysByDate = {};
-  for (const entry of entries) {
-    daysByDate[entry.date] ??= { date: entry.date, entries: [] };
-    daysByDate[entry.date].entries.push(entry);
-  }
-  return Object.values(daysByDate);
-}
-
 /** Identifies a revision of `entry`, whichever UTC offset its `recordedAt` is written with. */
 export function getEntryVersion(entry) {
   return entry ? Date.parse(entry.recordedAt) : null;

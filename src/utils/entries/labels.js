@@ -28,3 +28,14 @@ export function describeMissingMealFields({ foods, calmness }) {
   ].filter(Boolean);
   return fields.length > 0 ? t('meals.missing.summary', { fields: fields.join(', ') }) : null;
 }
+
+export function describeDoneCompletion({ levelReached }) {
+  return levelReached === null
+    ? t('today.done')
+    : t('today.doneAtLevel', { level: t(`levels.inline.${levelReached}`) });
+}
+
+/** "Carrot · touched", or `name` alone for a null `level`. */
+export function describeFoodLevel(name, level) {
+  return joinDetails(name, level !== null && t(`levels.inline.${level}`));
+}

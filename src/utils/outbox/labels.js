@@ -1,10 +1,6 @@
 import { t } from 'i18next';
 
-import { joinDetails } from '../text';
-
-function describeFoodLevel(name, level) {
-  return joinDetails(name, level !== null && t(`levels.inline.${level}`));
-}
+import { describeFoodLevel } from '../entries/labels';
 
 /** Returns `{ icon, title, lines }`: what the user entered in the record of an outbox item. */
 export function describeOutboxRecord({ recordType, record }) {

@@ -1,17 +1,9 @@
-import { format } from 'date-fns/format';
-import { setISODay } from 'date-fns/setISODay';
 import { t } from 'i18next';
 
 import { WEEKDAYS } from '../../constants/plans';
+import { formatIsoWeekday } from '../dateLabels';
 import { joinDetails } from '../text';
 import { findFood } from './content';
-
-const WEEKDAY_PATTERNS = { initial: 'EEEEE', short: 'EEE', long: 'EEEE' };
-
-/** "M", "Mon" or "Monday" for a `width` of `initial`, `short` or `long`. */
-export function formatIsoWeekday(weekday, width) {
-  return format(setISODay(new Date(), weekday), WEEKDAY_PATTERNS[width]);
-}
 
 /** "Mon, Wed", "Every day" or "No days". */
 export function formatWeekdays(weekdays) {

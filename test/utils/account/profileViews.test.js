@@ -1,16 +1,5 @@
 import '../../../src/locales';
-import { getViewerName, groupViewsByDate } from '../../../src/utils/account/profileViews';
-
-it('groups views by date in their order', () => {
-  const views = [{ date: '2027-01-13' }, { date: '2027-01-13' }, { date: '2027-01-11' }];
-
-  const groups = groupViewsByDate(views);
-
-  expect(groups.map((group) => [group.date, group.views.length])).toEqual([
-    ['2027-01-13', 2],
-    ['2027-01-11', 1],
-  ]);
-});
+import { getViewerName } from '../../../src/utils/account/profileViews';
 
 it.each([
   ['You', { viewerId: 'current', viewerName: 'Sam', viewerRole: 'family' }],
