@@ -6,12 +6,13 @@ import messagesByCode from '../../src/locales/en/errors.json';
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server/src');
 const ERROR_CODE_PATTERN = /new ApiError\(\s*4\d\d,\s*'(\w+)'/g;
 
-/** The app answers these with a dialog, a field error or a sign-out, or never displays them. */
+/** The app answers these with a dialog, item or field errors or a sign-out, or never displays them. */
 const CODES_WITHOUT_MESSAGE = [
   'confirmation_required',
   'food_name_taken',
   'incorrect_code',
   'incorrect_password',
+  'plan_invalid',
   'push_not_configured',
   'reauthentication_required',
   'unauthenticated',
