@@ -1,4 +1,5 @@
 const { existsSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { defineConfig } = require('@playwright/test');
@@ -9,6 +10,9 @@ const CHROMIUM_COMMANDS = [
   'chromium-browser',
   'google-chrome',
 ];
+
+/** Each worker's server opens up to 11 connections, and PostgreSQL allows 100 by default. */
+const MAX_WORKER_COUNT = 6;
 
 /** Returns undefined when PATH has no Chromium, which selects Playwright's own build. */
 function findChromiumOnPath() {
@@ -22,6 +26,8 @@ module.exports = defineConfig({
   fullyParallel: true,
   build: { external: ['**/server/**'] },
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 2 : 0,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

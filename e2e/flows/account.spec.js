@@ -117,7 +117,7 @@ test('a session older than 10 minutes sets a password with an emailed code', asy
 
   await submitFirstPassword(page, PASSWORD);
   await page.getByLabel('Sign-in code').waitFor();
-  await page.getByLabel('Sign-in code').fill(server.sentMail.at(-1).text.match(/\d{8}/)[0]);
+  await page.getByLabel('Sign-in code').fill(server.mailer.messages.at(-1).text.match(/\d{8}/)[0]);
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: 'Change password' })).toBeVisible();

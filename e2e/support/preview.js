@@ -38,7 +38,7 @@ export async function signIn(page, server, email) {
   await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
   const codeInput = page.getByLabel('Sign-in code');
   await codeInput.waitFor();
-  const mail = server.sentMail.findLast(({ to }) => to === email);
+  const mail = server.mailer.messages.findLast(({ to }) => to === email);
   await codeInput.fill(mail.text.match(/code=(\d{8})/)[1]);
   await codeInput.waitFor({ state: 'detached' });
 }

@@ -3,30 +3,9 @@ import { dropLocalDatabase, ensureLocalDatabase } from '../../dev/localDatabases
 import { createLogger } from '../../src/common/logger.js';
 import { createDatabase } from '../../src/db/database.js';
 import { rateLimits } from '../../src/db/schema/index.js';
-import { createPushSender } from '../../src/push/pushSender.js';
-import { startServer } from '../../src/server.js';
 import { createTestClock, DEFAULT_TEST_TIME } from './testClock.js';
 import { createTestDatabase } from './testDatabase.js';
-
-function createMemoryMailer() {
-  const messages = [];
-  return { messages, sendMail: async (message) => messages.push(message) };
-}
-
-async function startInstance({ db, clock, logger, mailer }, overrides) {
-  const { port, close } = await startServer({
-    db,
-    clock,
-    logger,
-    mailer,
-    pushSender: createPushSender({ logger }),
-    host: '127.0.0.1',
-    port: 0,
-    publicUrl: 'https://sideplate.example.org',
-    ...overrides,
-  });
-  return { url: `http://127.0.0.1:${port}`, close };
-}
+import { createMemoryMailer, startInstance } from './testInstance.js';
 
 /**
  * Runs the real server on its own database for the enclosing file or `describe`. The clock, mail,
