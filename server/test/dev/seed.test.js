@@ -41,11 +41,11 @@ describe('seedDemoData', () => {
     expect(
       body.items.map((item) => [item.displayName, item.reviewReasons.map(({ type }) => type)]),
     ).toEqual([
-      ['Jonah', ['noRecentLog']],
       ['Marcus', ['lowMood']],
       ['Milo', ['unreadMessages', 'targetReached']],
       ['Priya', ['highStress']],
       ['Theo', ['unreadMessages', 'noActivePlan']],
+      ['Jonah', ['noRecentLog']],
       ['Elena', []],
       ['Zoë', []],
     ]);
