@@ -1,6 +1,7 @@
 import { matchQuery } from '@tanstack/react-query';
 
 import { getErrorStatus } from '../../api/errors';
+import { listBackupProfileIds, removeDraftBackup } from '../planDraft/draftBackup';
 import { invalidateProfileLists } from './invalidation';
 import { listProfilesByStatus } from './meQuery';
 import { getProfileQueryKey, getQueryProfileId, ME_QUERY_KEY } from './queryKeys';
@@ -16,7 +17,7 @@ function listAccessibleProfileIds(me) {
  * Removes the cached data of a profile that answers 403 or that /me no longer lists as accessible.
  * Returns the unsubscribe function.
  */
-export function subscribeToProfileEviction({ queryClient, acknowledgedWrites }) {
+export function subscribeToProfileEviction({ queryClient, acknowledgedWrites, preferences }) {
   const queryCache = queryClient.getQueryCache();
 
   function evictForbiddenProfile(profileId, error) {
@@ -37,6 +38,7 @@ export function subscribeToProfileEviction({ queryClient, acknowledgedWrites }) 
     const cachedIds = new Set([
       ...queryCache.getAll().map(({ queryKey }) => getQueryProfileId(queryKey)),
       ...acknowledgedWrites.getWrites().map(({ record }) => record.profileId),
+      ...listBackupProfileIds(preferences),
     ]);
     for (const profileId of cachedIds) {
       if (profileId && !accessibleIds.includes(profileId)) {
@@ -46,6 +48,7 @@ export function subscribeToProfileEviction({ queryClient, acknowledgedWrites }) 
           predicate: (query) => query.state.data !== undefined,
         });
         acknowledgedWrites.removeProfileWrites(profileId);
+        removeDraftBackup(preferences, profileId);
       }
     }
   }

@@ -12,6 +12,10 @@ function setBackup(preferences, profileId, backup) {
   preferences.setPreference(PLAN_BACKUPS_PREFERENCE, backups).catch(() => {});
 }
 
+export function listBackupProfileIds(preferences) {
+  return Object.keys(preferences.getPreference(PLAN_BACKUPS_PREFERENCE) ?? {});
+}
+
 export function removeDraftBackup(preferences, profileId) {
   if (getBackup(preferences, profileId)) {
     setBackup(preferences, profileId, undefined);

@@ -85,7 +85,7 @@ export async function openUserScope({
     cache.stopPersisting,
     storage.close,
     subscribeToPageLimit(queryClient),
-    subscribeToProfileEviction({ queryClient, acknowledgedWrites }),
+    subscribeToProfileEviction({ queryClient, acknowledgedWrites, preferences }),
     startRealtime({ socket, queryClient }),
     onlineManager.subscribe((isOnline) => isOnline && outbox.flushQueue()),
     // The system can suspend or kill a background app before a throttled save runs.

@@ -1,6 +1,9 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { getErrorCode } from '../../../src/api/errors';
+import { PLAN_BACKUPS_PREFERENCE } from '../../../src/constants/preferenceNames';
+import { usePreference } from '../../../src/hooks/usePreference';
+import { renderDataHook } from '../../support/renderDataHook';
 import { renderTodayData } from '../../support/renderTodayData';
 import { delayResponses, failRequests } from '../../support/serverFaults';
 import {
@@ -75,4 +78,16 @@ it('keeps the text of an unsent entry for a profile that was archived', async ()
       { status: 'rejected', errorCode: 'profile_archived', record: { note: 'Unsent' } },
     ]),
   );
+});
+
+it('removes the plan backup of a profile that leaves careTeamProfileIds', async () => {
+  const { server, user, profile } = createClinicianFixture();
+  const app = await renderDataHook(() => usePreference(PLAN_BACKUPS_PREFERENCE), { server, user });
+  const [, setBackups] = app.result.current;
+  await act(() => setBackups({ [profile.id]: { content: { routineText: 'Dinner at six.' } } }));
+  profile.clinicianIds = [];
+
+  await app.restartApp();
+
+  await waitFor(() => expect(app.result.current[0]).toEqual({}));
 });
