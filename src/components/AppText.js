@@ -1,4 +1,4 @@
-import { Text } from 'react-native-paper';
+import { StyleSheet, Text } from 'react-native';
 
 import { colors, typography } from '../constants/theme';
 
@@ -10,8 +10,10 @@ export function AppText({ variant = 'body', color, align, style, ...textProps })
 
   return (
     <Text
-      style={[typography[variant], { color: color ?? defaultColor, textAlign: align }, style]}
+      style={[styles[variant], { color: color ?? defaultColor, textAlign: align }, style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create(typography);

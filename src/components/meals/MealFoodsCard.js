@@ -3,6 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSubjectType } from '../../context/ActiveProfileContext';
+import { useMealFoods } from '../../hooks/entries/useMealFoods';
 import { Card } from '../Card';
 import { DividedList } from '../DividedList';
 import { FieldError } from '../FieldError';
@@ -11,9 +12,11 @@ import { ListRow } from '../ListRow';
 import { SectionHeader } from '../SectionHeader';
 import { FoodChips } from './FoodChips';
 
-/** Selects a meal's foods and a level for each. `mealFoods` is the result of `useMealFoods`. */
-export function MealFoodsCard({ control, mealFoods }) {
+/** Selects the foods of the meal `form` and a level for each. */
+export function MealFoodsCard({ form, profileId }) {
   const { t } = useTranslation();
+  const { control } = form;
+  const mealFoods = useMealFoods(form, profileId);
   const subjectType = useSubjectType();
   const [foods, mealType] = useWatch({ control, name: ['foods', 'mealType'] });
   const foodErrors = useFormState({ control, name: 'foods' }).errors.foods;

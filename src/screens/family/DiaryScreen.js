@@ -1,15 +1,12 @@
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../components/Card';
+import { DiaryChoices } from '../../components/diary/DiaryChoices';
 import { DiarySaveDialog } from '../../components/diary/DiarySaveDialog';
 import { DiarySyncBanner } from '../../components/diary/DiarySyncBanner';
-import { DiaryTagsCard } from '../../components/diary/DiaryTagsCard';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { FormError } from '../../components/FormError';
 import { IconText } from '../../components/IconText';
 import { NoteCard } from '../../components/NoteCard';
-import { ScorePicker } from '../../components/ScorePicker';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -54,22 +51,7 @@ export function DiaryScreen({ route }) {
     >
       <ScreenScrollView>
         <DiarySyncBanner entry={entry} />
-        <Card>
-          <Controller
-            control={control}
-            name="score"
-            render={({ field, fieldState }) => (
-              <ScorePicker
-                label={t(`diary.scoreQuestion.${kind}`)}
-                scale={kind}
-                value={field.value}
-                errorMessage={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </Card>
-        <DiaryTagsCard control={control} kind={kind} />
+        <DiaryChoices control={control} kind={kind} />
         <NoteCard control={control}>
           <IconText icon="visibility">{t('diary.readers')}</IconText>
           {!isOnline && !entry && <IconText icon="cloud-off">{t('diary.offlineNotice')}</IconText>}

@@ -19,7 +19,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SubmitButton } from '../../components/SubmitButton';
 import { MEAL_TYPES } from '../../constants/meals';
 import { useEntryForm } from '../../hooks/entries/useEntryForm';
-import { useMealFoods } from '../../hooks/entries/useMealFoods';
+import { addTypedFoods } from '../../hooks/entries/useMealFoods';
 import { useMealLogActions } from '../../hooks/entries/useMealLogs';
 import { useIsPickingPhoto } from '../../hooks/photos/usePhotoPicker';
 import { describeMissingMealFields, getProfileLabel } from '../../utils/entries/labels';
@@ -38,7 +38,6 @@ export function MealFormScreen({ route }) {
     schema: mealSchema,
     defaultValues: getMealFormValues(route.params),
   });
-  const mealFoods = useMealFoods(form, profile.id);
   const isPickingPhoto = useIsPickingPhoto();
   const { control, reset } = form;
 
@@ -54,7 +53,7 @@ export function MealFormScreen({ route }) {
 
   function handleSave() {
     // A food that was typed but not added joins the meal, where validation asks for its level.
-    mealFoods.addTypedFoods();
+    addTypedFoods(form);
     submitForm();
   }
 
@@ -110,7 +109,7 @@ export function MealFormScreen({ route }) {
             />
           )}
         />
-        <MealFoodsCard control={control} mealFoods={mealFoods} />
+        <MealFoodsCard form={form} profileId={profile.id} />
         <Card>
           <Controller
             control={control}
