@@ -9,7 +9,7 @@ import {
 } from 'react';
 
 import { getDraftQueryKey } from '../hooks/plan/usePlans';
-import { restoreDraftEditor, startDraftBackup } from '../services/planDraft/draftBackup';
+import { createDraftBackup, restoreDraftEditor } from '../services/planDraft/draftBackup';
 import { useServices } from './ServicesContext';
 import { useApiClient, useUserScope } from './SessionContext';
 
@@ -31,6 +31,7 @@ export function PlanDraftProvider({ profile, draftQuery, children }) {
         queryClient.setQueryData(getDraftQueryKey(profile.id), savedDraft),
     }),
   );
+  const [backup] = useState(() => createDraftBackup(preferences, editor));
 
   useEffect(() => editor.startAutosave(), [editor]);
 
@@ -41,15 +42,18 @@ export function PlanDraftProvider({ profile, draftQuery, children }) {
   useEffect(() => {
     // Sends the restored edits, if any.
     editor.saveDraft();
-    return startDraftBackup(preferences, editor);
-  }, [editor, preferences]);
+    return backup.startBackup();
+  }, [editor, backup]);
 
-  const value = useMemo(() => ({ profile, editor, refetchDraft }), [profile, editor, refetchDraft]);
+  const value = useMemo(
+    () => ({ profile, editor, backup, refetchDraft }),
+    [profile, editor, backup, refetchDraft],
+  );
 
   return <PlanDraftContext value={value}>{children}</PlanDraftContext>;
 }
 
-/** Returns `{ profile, editor, refetchDraft }`. See `createDraftEditor` for `editor`. */
+/** Returns `{ profile, editor, backup, refetchDraft }`. See `createDraftEditor` for `editor`. */
 export function usePlanDraft() {
   return useContext(PlanDraftContext);
 }

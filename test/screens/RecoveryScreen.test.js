@@ -2,11 +2,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPlan } from '../support/factories';
 import { pressButton, pressControl } from '../support/interactions';
+import { createPlanFixture } from '../support/planFactories';
 import { renderApp } from '../support/renderApp';
+import { fillRoutineText, renderPlanEditor } from '../support/renderPlanEditor';
 import { createFamilyFixture } from '../support/testServer';
 
 jest.mock('../../src/screens/family/MealFormScreen', () => ({
   MealFormScreen() {
+    throw new Error('injected render error');
+  },
+}));
+jest.mock('../../src/screens/plan/PlanPreviewScreen', () => ({
+  PlanPreviewScreen() {
     throw new Error('injected render error');
   },
 }));
@@ -46,4 +53,18 @@ it('sends an item that was pending before the render error', async () => {
   await app.goOnline();
 
   await waitFor(() => expect(server.db.completions).toHaveLength(1));
+});
+
+it('restores plan text that was unsaved before the render error', async () => {
+  const app = await renderPlanEditor(createPlanFixture());
+  await app.goOffline();
+  await fillRoutineText('Dinner at five');
+  await pressButton('Preview as the family');
+  await pressButton('Try again');
+
+  await pressButton(/^Maya,/);
+  await pressButton('Edit plan');
+  await pressControl('radio', 'Routine');
+
+  expect(await screen.findByDisplayValue('Dinner at five')).toBeOnTheScreen();
 });

@@ -3,9 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftState, usePlanDraft } from '../../context/PlanDraftContext';
-import { useUserScope } from '../../context/SessionContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { removeDraftBackup } from '../../services/planDraft/draftBackup';
 import { getSaveStatus } from '../../services/planDraft/draftState';
 import { ConfirmDialog } from '../ConfirmDialog';
 
@@ -14,8 +12,7 @@ export function UnsavedDraftDialog() {
   const { t } = useTranslation();
   // The plan's own stack would handle a replayed GO_BACK by closing only its top screen.
   const parentNavigation = useNavigation().getParent();
-  const { profile, editor } = usePlanDraft();
-  const { preferences } = useUserScope();
+  const { editor, backup } = usePlanDraft();
   const saveStatus = useDraftState(getSaveStatus);
   const [blockedAction, setBlockedAction] = useState(null);
   const isSaved = saveStatus === 'saved';
@@ -34,8 +31,7 @@ export function UnsavedDraftDialog() {
   }, [blockedAction, isSaved, parentNavigation]);
 
   function leaveEditor() {
-    // The editor unmounts only after its closing animation, during which it can be opened again.
-    removeDraftBackup(preferences, profile.id);
+    backup.discardBackup();
     setBlockedAction(null);
     parentNavigation.dispatch(blockedAction);
   }

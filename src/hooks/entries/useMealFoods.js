@@ -16,15 +16,6 @@ function updateFoods(form, getNextFoods) {
   });
 }
 
-/** Moves the foods in the meal `form`'s `typedFoodText` to its `foods`. */
-export function addTypedFoods(form, knownFoods = []) {
-  const typedFoods = parseTypedFoods(form.getValues('typedFoodText'), knownFoods);
-  if (typedFoods.length > 0) {
-    updateFoods(form, (foods) => appendFoods(foods, typedFoods));
-    form.setValue('typedFoodText', '', { shouldDirty: true });
-  }
-}
-
 /** The foods that the meal `form` suggests, and the operations on its `foods` field. */
 export function useMealFoods(form, profileId) {
   const { data: day } = useToday(profileId, useCurrentDate());
@@ -36,6 +27,11 @@ export function useMealFoods(form, profileId) {
 
   function addFoods(addedFoods) {
     updateFoods(form, (foods) => appendFoods(foods, addedFoods));
+  }
+
+  function addTypedFoods() {
+    addFoods(parseTypedFoods(form.getValues('typedFoodText'), suggestedFoods));
+    form.setValue('typedFoodText', '', { shouldDirty: true });
   }
 
   function removeFood(removedFood) {
@@ -55,7 +51,7 @@ export function useMealFoods(form, profileId) {
     suggestedFoods,
     lastMeals: day?.lastMeals ?? [],
     addFoods,
-    addTypedFoods: () => addTypedFoods(form, suggestedFoods),
+    addTypedFoods,
     removeFood,
     setFoodLevel,
   };

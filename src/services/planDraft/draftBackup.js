@@ -37,23 +37,27 @@ export function restoreDraftEditor(preferences, editorOptions) {
 }
 
 /**
- * Keeps the unsaved edits of `editor` on disk until the returned function is called. They outlive a
- * killed app, and an expired session, whose storage closes before that call.
+ * Keeps the unsaved edits of `editor` on disk, where they outlive a killed app, an expired session
+ * and a render error. `startBackup()` returns the function that stops the updates.
  */
-export function startDraftBackup(preferences, editor) {
+export function createDraftBackup(preferences, editor) {
   const { profileId } = editor.getState().savedDraft;
-  const unsubscribe = editor.subscribe(() => {
+  let isDiscarded = false;
+
+  function updateBackup() {
     const state = editor.getState();
     const { savedDraft, content } = state;
-    if (getSaveStatus(state) === 'saved') {
+    if (isDiscarded || getSaveStatus(state) === 'saved') {
       removeDraftBackup(preferences, profileId);
     } else {
       setBackup(preferences, profileId, { savedDraft, content });
     }
-  });
+  }
 
-  return function stopDraftBackup() {
-    unsubscribe();
-    removeDraftBackup(preferences, profileId);
-  };
+  function discardBackup() {
+    isDiscarded = true;
+    updateBackup();
+  }
+
+  return { startBackup: () => editor.subscribe(updateBackup), discardBackup };
 }
