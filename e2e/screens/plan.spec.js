@@ -91,7 +91,7 @@ test.describe('Plan editor', () => {
     await selectPatientAction(page, 'View plan');
 
     await expect(page.getByText('Restore them to change the plan.')).toBeVisible();
-    await captureScreen(page, 'plan-archived');
+    await captureScreenVariants(page, 'plan-archived');
   });
 });
 
