@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useImperativeHandle } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +12,8 @@ import { ListRow } from '../ListRow';
 import { SectionHeader } from '../SectionHeader';
 import { FoodChips } from './FoodChips';
 
-/** Selects the foods of the meal `form` and a level for each. */
-export function MealFoodsCard({ form, profileId }) {
+/** Selects the foods of the meal `form` and a level for each. `ref` receives `addTypedFoods`. */
+export function MealFoodsCard({ ref, form, profileId }) {
   const { t } = useTranslation();
   const { control } = form;
   const mealFoods = useMealFoods(form, profileId);
@@ -21,6 +21,8 @@ export function MealFoodsCard({ form, profileId }) {
   const [foods, mealType] = useWatch({ control, name: ['foods', 'mealType'] });
   const foodErrors = useFormState({ control, name: 'foods' }).errors.foods;
   const lastMeal = mealFoods.lastMeals.find((meal) => meal.mealType === mealType);
+
+  useImperativeHandle(ref, () => ({ addTypedFoods: mealFoods.addTypedFoods }));
 
   return (
     <Card>

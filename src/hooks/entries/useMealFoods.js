@@ -30,8 +30,11 @@ export function useMealFoods(form, profileId) {
   }
 
   function addTypedFoods() {
-    addFoods(parseTypedFoods(form.getValues('typedFoodText'), suggestedFoods));
-    form.setValue('typedFoodText', '', { shouldDirty: true });
+    const typedFoods = parseTypedFoods(form.getValues('typedFoodText'), suggestedFoods);
+    if (typedFoods.length > 0) {
+      addFoods(typedFoods);
+      form.setValue('typedFoodText', '', { shouldDirty: true });
+    }
   }
 
   function removeFood(removedFood) {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,6 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SubmitButton } from '../../components/SubmitButton';
 import { MEAL_TYPES } from '../../constants/meals';
 import { useEntryForm } from '../../hooks/entries/useEntryForm';
-import { addTypedFoods } from '../../hooks/entries/useMealFoods';
 import { useMealLogActions } from '../../hooks/entries/useMealLogs';
 import { useIsPickingPhoto } from '../../hooks/photos/usePhotoPicker';
 import { describeMissingMealFields, getProfileLabel } from '../../utils/entries/labels';
@@ -38,6 +37,7 @@ export function MealFormScreen({ route }) {
     schema: mealSchema,
     defaultValues: getMealFormValues(route.params),
   });
+  const foodsCardRef = useRef(null);
   const isPickingPhoto = useIsPickingPhoto();
   const { control, reset } = form;
 
@@ -53,7 +53,7 @@ export function MealFormScreen({ route }) {
 
   function handleSave() {
     // A food that was typed but not added joins the meal, where validation asks for its level.
-    addTypedFoods(form);
+    foodsCardRef.current.addTypedFoods();
     submitForm();
   }
 
@@ -109,7 +109,7 @@ export function MealFormScreen({ route }) {
             />
           )}
         />
-        <MealFoodsCard form={form} profileId={profile.id} />
+        <MealFoodsCard ref={foodsCardRef} form={form} profileId={profile.id} />
         <Card>
           <Controller
             control={control}

@@ -133,6 +133,16 @@ it('selects the plan food that matches typed text', async () => {
   expect(screen.getByRole('checkbox', { name: /carrot/i })).toBeChecked();
 });
 
+it('does not split a known food name with a comma on save', async () => {
+  await openNewMeal({ foods: [{ name: 'Rice, white', level: 5 }] });
+  await pressButton('Other');
+  await fillField('Another food', 'rice, white');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('checkbox', { name: 'Rice, white' })).toBeChecked();
+});
+
 it('reuses the foods of the last meal of the selected type', async () => {
   await openNewMeal({ date: '2026-01-05', mealType: 'snack', foods: [{ name: 'Pear', level: 5 }] });
   await pressControl('radio', 'Snack');
