@@ -12,5 +12,5 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // A file's first render includes Babel's transformation of the modules that load lazily.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };
