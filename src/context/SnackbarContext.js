@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, startTransition, useCallback, useContext, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
@@ -18,8 +18,11 @@ export function SnackbarProvider({ children }) {
 
   const showSnackbar = useCallback((message, icon = 'check') => {
     AccessibilityInfo.announceForAccessibility(message);
-    // A new key remounts the Snackbar, which restarts its timer.
-    setSnackbar(({ key }) => ({ key: key + 1, isVisible: true, message, icon }));
+    // As a transition, the snackbar renders after the screen change that it confirms.
+    startTransition(() => {
+      // A new key remounts the Snackbar, which restarts its timer.
+      setSnackbar(({ key }) => ({ key: key + 1, isVisible: true, message, icon }));
+    });
   }, []);
 
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +10,7 @@ import { OptionSheet } from '../OptionSheet';
 import { Touchable } from '../Touchable';
 
 /** The active profile's avatar, which opens the list of profiles when there are several. */
-export function ProfileSwitcher() {
+export const ProfileSwitcher = memo(function ProfileSwitcher() {
   const { t } = useTranslation();
   const { profile, profiles, selectProfile } = useActiveProfile();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -50,7 +50,7 @@ export function ProfileSwitcher() {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center' },
